@@ -1,0 +1,63 @@
+import type { Drop, DropValues } from '../models/entities';
+import { normalizeName } from '../text/names';
+
+/** The fields that the duplicate rule reads. */
+export type DropIdentity = Pick<DropValues, 'cableIds' | 'idfId' | 'dropTypeId'>;
+
+/** Two cables conflict when their keys are equal. No IDF and no type are values of their own. */
+export function getConflictKey(
+  { idfId, dropTypeId }: Omit<DropIdentity, 'cableIds'>,
+  cableId: string,
+): string {
+  return `${idfId ?? ''}/${dropTypeId ?? ''}/${normalizeName(cableId)}`;
+}
+
+/** Maps each conflict key in use to the first drop that has it. */
+export function indexByConflictKey(drops: readonly Drop[]): Map<string, Drop> {
+  const dropsByKey = new Map<string, Drop>();
+  for (const drop of drops) {
+    for (const cableId of drop.cableIds) {
+      const key = getConflictKey(drop, cableId);
+      if (!dropsByKey.has(key)) dropsByKey.set(key, drop);
+    }
+  }
+  return dropsByKey;
+}
+
+/** The IDs of the drops that conflict with another drop or repeat one of their own cable IDs. */
+export function findDuplicateDropIds(drops: readonly Drop[]): Set<string> {
+  const dropIdsByKey = new Map<string, string>();
+  const duplicateIds = new Set<string>();
+  for (const drop of drops) {
+    for (const cableId of drop.cableIds) {
+      const key = getConflictKey(drop, cableId);
+      const otherDropId = dropIdsByKey.get(key);
+      if (otherDropId === undefined) dropIdsByKey.set(key, drop.id);
+      else duplicateIds.add(otherDropId).add(drop.id);
+    }
+  }
+  return duplicateIds;
+}
+
+/** The IDF or the type that drops move to. */
+export type MoveTarget = Pick<Drop, 'idfId'> | Pick<Drop, 'dropTypeId'>;
+
+/**
+ * Returns those of `movedDrops` that would newly conflict at `target`, with a drop that is already
+ * there or with an earlier one of `movedDrops`. Moving only the others creates no conflict.
+ */
+export function findMoveConflicts(
+  projectDrops: readonly Drop[],
+  movedDrops: readonly Drop[],
+  target: MoveTarget,
+): Drop[] {
+  const usedKeys = new Set(indexByConflictKey(projectDrops).keys());
+  return movedDrops.filter((drop) => {
+    const movedDrop = { ...drop, ...target };
+    if (movedDrop.idfId === drop.idfId && movedDrop.dropTypeId === drop.dropTypeId) return false;
+    const keys = drop.cableIds.map((cableId) => getConflictKey(movedDrop, cableId));
+    if (keys.some((key) => usedKeys.has(key))) return true;
+    for (const key of keys) usedKeys.add(key);
+    return false;
+  });
+}

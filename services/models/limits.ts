@@ -1,0 +1,12 @@
+export const MAX_GROUP_NAME_LENGTH = 80;
+export const MAX_PROJECT_NAME_LENGTH = 80;
+export const MAX_CLIENT_LENGTH = 80;
+export const MAX_IDF_NAME_LENGTH = 40;
+export const MAX_DROP_TYPE_NAME_LENGTH = 40;
+export const MAX_TEMPLATE_NAME_LENGTH = 40;
+export const MAX_CABLE_ID_LENGTH = 30;
+export const MAX_LOCATION_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_CAPTION_LENGTH = 200;
+export const MAX_DROP_SIZE = 4;
+export const MAX_DROPS_PER_PROJECT = 20_000;
