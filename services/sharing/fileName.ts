@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+
+import { truncateText } from '../text/truncateText';
+
+/** At three UTF-8 bytes a character, this leaves room in a 255-byte name for the date. */
+const MAX_NAME_LENGTH = 60;
+const FALLBACK_NAME = 'Export';
+
+/** Characters that a file system or a URI reserves, controls, and direction overrides. */
+const UNSAFE_CHARACTERS =
+  /[\u0000-\u001f\u007f-\u009f"#%*/:<>?[\\\]^`{|}\u202a-\u202e\u2066-\u2069]/g;
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
+export interface FileNameParts {
+  /** The user's own text, such as a project name. */
+  name: string;
+  /** What the file is, such as `progress report`. */
+  description?: string;
+  date: Date;
+  /** Without the dot. */
+  extension: string;
+}
+
+/** Gives `Northgate High School progress report 2027-01-10.pdf`, valid on every platform. */
+export function buildFileName({ name, description, date, extension }: FileNameParts): string {
+  const cleanName = name
+    .replace(UNSAFE_CHARACTERS, ' ')
+    .replace(LONE_SURROGATES, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[ .]+/, '');
+  const safeName = truncateText(cleanName, MAX_NAME_LENGTH).trim() || FALLBACK_NAME;
+  const parts = [safeName, description, format(date, 'yyyy-MM-dd')];
+  return `${parts.filter(Boolean).join(' ')}.${extension}`;
+}
