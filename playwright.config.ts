@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './dev/scripts/findChromium';
+import { findChromium } from './dev/findChromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const width = Number(process.env.PREVIEW_WIDTH ?? 390);
