@@ -4,7 +4,8 @@ import type { ChangeSet } from '../../services/records/changeSet';
 import type { Records } from '../../services/records/records';
 import type { PreferenceValues } from '../../services/storage/preferences';
 
-export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newer';
+/** `reset` is storage without any record key on a phone that has a snapshot. */
+export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newer' | 'reset';
 
 export interface UndoEntry {
   /** What changed, in the user's words: "24 drops marked Rough pull". */

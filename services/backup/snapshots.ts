@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Services } from '../device/types';
 import { SaveError } from '../models/errors';
 import { groupBy, type Records } from '../records/records';
+import { assertFreeSpace } from './freeSpace';
 import { buildManifest } from './manifest';
 import { splitIntoPages } from './recordPages';
 import {
@@ -16,8 +17,6 @@ import {
 const SAFETY_SNAPSHOT_COUNT = 5;
 const AUTOMATIC_SNAPSHOT_DAY_COUNT = 7;
 const AUTOMATIC_SNAPSHOT_INTERVAL_MS = 60 * 60 * 1000;
-/** A snapshot leaves this much free, so that it never takes the room of the next commit. */
-const RESERVED_BYTES = 1_000_000;
 
 type SnapshotServices = Pick<Services, 'fileSystem' | 'clock'>;
 
@@ -44,14 +43,11 @@ async function saveSnapshot(
   const pages = splitIntoPages(records);
   const manifest = buildManifest(records, {
     createdAt: snapshot.createdAt,
-    includesMedia: false,
+    omittedMediaIds: [],
     pageCount: pages.length,
   });
   const content = [manifest, ...pages].map((line) => JSON.stringify(line)).join('\n');
-  const availableBytes = await fileSystem.getAvailableBytes();
-  if (content.length + RESERVED_BYTES > availableBytes) {
-    throw new Error(`A snapshot of ${content.length} bytes exceeds ${availableBytes} free bytes`);
-  }
+  await assertFreeSpace(fileSystem, content.length);
   await fileSystem.writeFile(getSnapshotUri(fileSystem, snapshot.name), content);
   // A file that cannot be removed now expires again with the next snapshot.
   await Promise.allSettled(

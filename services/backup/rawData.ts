@@ -1,0 +1,64 @@
+import { strToU8 } from 'fflate';
+
+import type { FileSystem, Services } from '../device/types';
+import { SaveError, UserError } from '../models/errors';
+import { isRecordKey } from '../storage/storageFormat';
+import { withFileWriter } from './fileAccess';
+
+const SET_ASIDE_NAME_PATTERN = /^(\d+)-[\w-]+\.jsonl$/;
+
+export interface SetAsideFile {
+  uri: string;
+  createdAt: string;
+}
+
+function getSetAsideDirectoryUri(fileSystem: FileSystem): string {
+  return `${fileSystem.documentDirectoryUri}recovery/`;
+}
+
+async function listRecordKeys({ storage }: Pick<Services, 'storage'>): Promise<string[]> {
+  try {
+    return (await storage.getAllKeys()).filter(isRecordKey);
+  } catch (error) {
+    throw new UserError(
+      'The phone’s storage does not respond. Restart the phone, then open the app again.',
+      { cause: error },
+    );
+  }
+}
+
+/** Writes one JSON line per record key, as it is stored. An unreadable value is written as null. */
+export async function writeRawData(
+  services: Pick<Services, 'storage' | 'fileSystem'>,
+  uri: string,
+): Promise<void> {
+  const keys = await listRecordKeys(services);
+  try {
+    await withFileWriter(services.fileSystem, uri, async (writer) => {
+      for (const key of keys) {
+        const value = await services.storage.getItem(key).catch(() => null);
+        await writer.write(strToU8(`${JSON.stringify({ key, value })}\n`));
+      }
+    });
+  } catch (error) {
+    throw new SaveError(error);
+  }
+}
+
+/** Keeps the stored data in a file of the documents directory, which the app never removes. */
+export async function setAsideRawData(services: Services): Promise<void> {
+  const { fileSystem, clock, generateId } = services;
+  if ((await listRecordKeys(services)).length === 0) return;
+  const name = `${clock.now().getTime()}-${generateId()}.jsonl`;
+  await writeRawData(services, getSetAsideDirectoryUri(fileSystem) + name);
+}
+
+/** Resolves to the files that `setAsideRawData` wrote, newest first. */
+export async function listSetAsideFiles(fileSystem: FileSystem): Promise<SetAsideFile[]> {
+  const directoryUri = getSetAsideDirectoryUri(fileSystem);
+  return (await fileSystem.listDirectory(directoryUri))
+    .filter(({ name }) => SET_ASIDE_NAME_PATTERN.test(name))
+    .map(({ name }) => ({ uri: directoryUri + name, time: Number.parseInt(name, 10) }))
+    .sort((left, right) => right.time - left.time)
+    .map(({ uri, time }) => ({ uri, createdAt: new Date(time).toISOString() }));
+}
