@@ -1,0 +1,167 @@
+import type { CellValue, DataValidation, Worksheet } from 'exceljs';
+
+import { isComplete } from '../../drops/completion';
+import type { Drop, Timestamp } from '../../models/entities';
+import { NO_TYPE_LABEL } from '../../models/labels';
+import type { ProjectReport } from '../reportData';
+import {
+  DROP_SHEET_COLUMNS,
+  DROP_SHEET_HEADERS,
+  encodeExportedValues,
+  NO,
+  YES,
+  type DropSheetColumn,
+} from '../workbookLayout';
+import { CELL_STYLES, HIGHLIGHTS, type CellStyle } from './cellStyles';
+import { escapeCellText } from './cellText';
+import { addHighlight, getColumnLetter, setHeaderRow, writeRow } from './sheetSetup';
+
+export const FIRST_DROP_ROW = 2;
+
+interface ColumnFormat {
+  width: number;
+  style: CellStyle;
+  headerStyle: CellStyle;
+}
+
+const { textHeader, flagHeader, numberHeader } = CELL_STYLES;
+const FLAG_FORMAT = { width: 13, style: CELL_STYLES.editableFlag, headerStyle: flagHeader };
+const HIDDEN_FORMAT = { width: 12, style: CELL_STYLES.hidden, headerStyle: CELL_STYLES.hidden };
+
+const COLUMN_FORMATS: Record<DropSheetColumn, ColumnFormat> = {
+  idf: { width: 13, style: CELL_STYLES.text, headerStyle: textHeader },
+  dropType: { width: 16, style: CELL_STYLES.text, headerStyle: textHeader },
+  location: { width: 24, style: CELL_STYLES.editableText, headerStyle: textHeader },
+  cableIds: { width: 38, style: CELL_STYLES.cableIds, headerStyle: textHeader },
+  cableCount: { width: 9, style: CELL_STYLES.centered, headerStyle: flagHeader },
+  roughPulled: FLAG_FORMAT,
+  terminated: FLAG_FORMAT,
+  tested: FLAG_FORMAT,
+  patched: FLAG_FORMAT,
+  completeOverride: FLAG_FORMAT,
+  attention: FLAG_FORMAT,
+  complete: { ...FLAG_FORMAT, style: CELL_STYLES.centered },
+  notes: { width: 46, style: CELL_STYLES.editableText, headerStyle: textHeader },
+  updatedAt: { width: 23, style: CELL_STYLES.date, headerStyle: numberHeader },
+  recordId: HIDDEN_FORMAT,
+  exportedValues: HIDDEN_FORMAT,
+  exportedNotes: HIDDEN_FORMAT,
+  idfKey: HIDDEN_FORMAT,
+  dropTypeKey: HIDDEN_FORMAT,
+};
+
+export const COLUMN_LETTERS = Object.fromEntries(
+  DROP_SHEET_COLUMNS.map((column, index) => [column, getColumnLetter(index)]),
+) as Record<DropSheetColumn, string>;
+
+const YES_NO_VALIDATION: DataValidation = {
+  type: 'list',
+  formulae: [`"${YES},${NO}"`],
+  showErrorMessage: true,
+  errorTitle: 'Yes or No',
+  error: 'Choose Yes or No from the list.',
+};
+
+/** The typings of exceljs omit validation by range. Validation by cell writes overlapping ranges. */
+type ValidatedWorksheet = Worksheet & {
+  dataValidations: { add(range: string, validation: DataValidation): void };
+};
+
+/** The hidden key of the IDF or type at `sectionIndex` of the report's sections. */
+export function getSectionKey(sectionIndex: number): number {
+  return sectionIndex + 1;
+}
+
+const formatFlag = (isOn: boolean) => (isOn ? YES : NO);
+
+/** A spreadsheet date has no time zone, and exceljs writes the UTC fields of a `Date`. */
+function toLocalCellDate(timestamp: Timestamp): Date {
+  const date = new Date(timestamp);
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000);
+}
+
+function buildCompleteFormula(rowNumber: number): string {
+  const { roughPulled, patched, completeOverride } = COLUMN_LETTERS;
+  const hasAllStages = `COUNTIF(${roughPulled}${rowNumber}:${patched}${rowNumber},"${YES}")=4`;
+  return `IF(OR(${completeOverride}${rowNumber}="${YES}",${hasAllStages}),"${YES}","${NO}")`;
+}
+
+function writeDropRows(sheet: Worksheet, report: ProjectReport): void {
+  const typeKeys = new Map(report.typeSections.map(({ id }, index) => [id, getSectionKey(index)]));
+  let rowNumber = FIRST_DROP_ROW;
+
+  report.idfSections.forEach((section, sectionIndex) => {
+    const idfName = section.id === null ? null : section.name;
+    const getValues = (drop: Drop): Record<DropSheetColumn, CellValue> => {
+      const dropTypeName = report.getTypeName(drop);
+      const notes = escapeCellText(drop.notes) || null;
+      return {
+        idf: escapeCellText(section.name),
+        dropType: escapeCellText(dropTypeName ?? NO_TYPE_LABEL),
+        location: escapeCellText(drop.location) || null,
+        cableIds: escapeCellText(drop.cableIds.join(', ')),
+        cableCount: drop.size,
+        roughPulled: formatFlag(drop.roughPulled),
+        terminated: formatFlag(drop.terminated),
+        tested: formatFlag(drop.tested),
+        patched: formatFlag(drop.patched),
+        completeOverride: formatFlag(drop.completeOverride),
+        attention: formatFlag(drop.attention),
+        complete: {
+          formula: buildCompleteFormula(rowNumber),
+          result: formatFlag(isComplete(drop)),
+        },
+        notes,
+        updatedAt: toLocalCellDate(drop.updatedAt),
+        recordId: drop.id,
+        exportedValues: encodeExportedValues({ ...drop, idfName, dropTypeName }),
+        exportedNotes: notes,
+        idfKey: getSectionKey(sectionIndex),
+        dropTypeKey: typeKeys.get(drop.dropTypeId),
+      };
+    };
+    for (const drop of section.drops) {
+      const values = getValues(drop);
+      const cells = DROP_SHEET_COLUMNS.map((column) => ({
+        value: values[column],
+        style: COLUMN_FORMATS[column].style,
+      }));
+      writeRow(sheet, rowNumber++, cells);
+    }
+  });
+}
+
+function addFlagRules(sheet: Worksheet, lastRowNumber: number): void {
+  const getRange = (first: DropSheetColumn, last: DropSheetColumn) =>
+    `${COLUMN_LETTERS[first]}${FIRST_DROP_ROW}:${COLUMN_LETTERS[last]}${lastRowNumber}`;
+  const highlightYes = (first: DropSheetColumn, last: DropSheetColumn, style: CellStyle) => {
+    const formula = `${COLUMN_LETTERS[first]}${FIRST_DROP_ROW}="${YES}"`;
+    addHighlight(sheet, getRange(first, last), formula, style);
+  };
+
+  const flagRange = getRange('roughPulled', 'attention');
+  (sheet as ValidatedWorksheet).dataValidations.add(flagRange, YES_NO_VALIDATION);
+  highlightYes('roughPulled', 'completeOverride', HIGHLIGHTS.progress);
+  highlightYes('attention', 'attention', HIGHLIGHTS.attention);
+  highlightYes('complete', 'complete', HIGHLIGHTS.complete);
+}
+
+/** Fills `sheet` with the header and one row per drop, in the layout of `workbookLayout`. */
+export function writeDropSheet(sheet: Worksheet, report: ProjectReport): void {
+  sheet.columns = DROP_SHEET_COLUMNS.map((column) => ({
+    width: COLUMN_FORMATS[column].width,
+    hidden: COLUMN_FORMATS[column] === HIDDEN_FORMAT,
+  }));
+  const headerCells = DROP_SHEET_COLUMNS.map((column) => ({
+    value: DROP_SHEET_HEADERS[column],
+    style: COLUMN_FORMATS[column].headerStyle,
+  }));
+  writeRow(sheet, 1, headerCells).height = 44;
+  setHeaderRow(sheet, 1);
+  writeDropRows(sheet, report);
+
+  const lastRowNumber = FIRST_DROP_ROW + report.stats.dropCount - 1;
+  // The filter spans the hidden columns, so that sorting an unprotected sheet keeps rows whole.
+  sheet.autoFilter = `A1:${getColumnLetter(DROP_SHEET_COLUMNS.length - 1)}${lastRowNumber}`;
+  if (report.stats.dropCount > 0) addFlagRules(sheet, lastRowNumber);
+}
