@@ -1,0 +1,83 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { AppButton } from './AppButton';
+import { AppText } from './AppText';
+import { ErrorNotice } from './Notice';
+import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { useAsyncAction } from './useAsyncAction';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** The dialog is busy until it settles, and shows its rejection. The caller closes the dialog. */
+  onConfirm: () => Promise<unknown> | void;
+  cancelLabel?: string;
+  destructive?: boolean;
+  onDismiss: () => void;
+}
+
+/** Open while it is mounted. `children` go between the message and the buttons. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  cancelLabel = 'Cancel',
+  destructive,
+  onDismiss,
+  children,
+}: PropsWithChildren<ConfirmDialogProps>) {
+  const styles = useStyles();
+  const { runAction, isPending, errorMessage } = useAsyncAction();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Dialog visible dismissable={!isPending} onDismiss={onDismiss} style={styles.dialog}>
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="onSurfaceVariant">{message}</AppText>
+            {children}
+            <ErrorNotice message={errorMessage} />
+            <View style={styles.actions}>
+              <AppButton
+                compact
+                variant={destructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                busy={isPending}
+                onPress={() => runAction(async () => onConfirm())}
+              />
+              <AppButton
+                variant="text"
+                label={cancelLabel}
+                disabled={isPending}
+                onPress={onDismiss}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '88%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: RADIUS.summary,
+    backgroundColor: colors.surface,
+  },
+  body: { flexShrink: 1, marginTop: 0 },
+  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
+  actions: { gap: SPACING.xs, marginTop: SPACING.sm },
+}));
