@@ -7,7 +7,7 @@ import { sortByName } from '../../services/text/naturalOrder';
 import type { RootState } from './reducers';
 
 // Each cache is keyed on one collection's array, so an edit recomputes only its own project.
-const getStats = weakMapMemoize(calculateStats);
+export const getStats = weakMapMemoize(calculateStats);
 const getSortedIdfs = weakMapMemoize(sortIdfs);
 const getIdfSections = weakMapMemoize(groupDropsByIdf);
 const getSortedByName = weakMapMemoize(sortByName);
