@@ -1,0 +1,24 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { Portal } from 'react-native-paper';
+
+import { NotFoundScreen } from '../../../components/ui/NotFoundScreen';
+import { useLastDefined } from '../../../components/ui/useLastDefined';
+import { ProjectProvider } from '../../../contexts/ProjectContext';
+import { useAppSelector } from '../../../contexts/store/hooks';
+import { selectProject } from '../../../contexts/store/selectors';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function ProjectLayout() {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const project = useLastDefined(useAppSelector((state) => selectProject(state, projectId)));
+  if (!project) return <NotFoundScreen noun="Project" />;
+  // Sheets and dialogs render in this portal host, so that they can call useProject.
+  return (
+    <ProjectProvider value={project}>
+      <Portal.Host>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Portal.Host>
+    </ProjectProvider>
+  );
+}
