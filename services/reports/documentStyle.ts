@@ -11,6 +11,7 @@ export const DOCUMENT_COLORS = {
   mutedText: '#434F63',
   faintText: '#7A8699',
   rule: '#D9DFE8',
+  headerFill: '#E9EDF3',
   panel: '#F3F5F8',
   progress: '#0B4FC4',
   progressFill: '#DFEAFF',

@@ -23,22 +23,22 @@ import { wrapList, wrapText } from './wrapText';
 /** Holds a cable ID of the greatest length, with its comma, on one line. */
 const CABLE_ID_WIDTH = 210;
 const TYPE_WIDTH = 84;
-const STAGE_WIDTH = 50;
+const STAGE_WIDTHS = { roughPulled: 56, terminated: 60, tested: 42, patched: 46 };
 const STATUS_WIDTH = 96;
-const LOCATION_WIDTH =
-  CONTENT_WIDTH - CABLE_ID_WIDTH - TYPE_WIDTH - STAGES.length * STAGE_WIDTH - STATUS_WIDTH;
+const LOCATION_WIDTH = 134;
 const NOTE_WIDTH = getTextWidth(CONTENT_WIDTH) - NOTE_INDENT;
 
 /** A note with more lines is run together, so that its row still fits on one page. */
 const MAX_NOTE_LINE_COUNT = 40;
 
+/** The widths add up to `CONTENT_WIDTH`. */
 const COLUMNS: Column[] = [
   { header: 'Cable IDs', width: CABLE_ID_WIDTH },
   { header: 'Type', width: TYPE_WIDTH },
   { header: 'Location', width: LOCATION_WIDTH },
   ...STAGES.map((stage): Column => ({
     header: STAGE_LABELS[stage],
-    width: STAGE_WIDTH,
+    width: STAGE_WIDTHS[stage],
     align: 'center',
   })),
   { header: 'Status', width: STATUS_WIDTH },

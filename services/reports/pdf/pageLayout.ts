@@ -13,7 +13,7 @@ export const FOOTER_HEIGHT = 32;
 const BOTTOM_MARGIN = 36;
 
 export const SECTION_TITLE_HEIGHT = 40;
-export const TABLE_TITLE_HEIGHT = 34;
+export const TABLE_TITLE_HEIGHT = 40;
 export const TABLE_TITLE_LINE_HEIGHT = 16;
 export const COLUMN_HEADER_HEIGHT = 22;
 
@@ -43,7 +43,7 @@ export const CLIENT_TEXT: TextStyle = { fontSize: 14, font: 'regular' };
 export const BODY_TEXT: TextStyle = { fontSize: 11, font: 'regular' };
 export const SMALL_TEXT: TextStyle = { fontSize: 10.5, font: 'regular' };
 export const CABLE_ID_TEXT: TextStyle = { fontSize: 10.5, font: 'monospace' };
-export const TABLE_TITLE_TEXT: TextStyle = { fontSize: 13, font: 'bold' };
+export const TABLE_TITLE_TEXT: TextStyle = { fontSize: 14, font: 'bold' };
 
 /** The height between the top margin and the footer. */
 export function getContentHeight({ width, height }: PaperSize): number {

@@ -76,14 +76,14 @@ footer, h2, h3 { display: flex; align-items: flex-end; justify-content: space-be
 footer { height: ${layout.FOOTER_HEIGHT}px; color: ${colors.mutedText}; font-size: 10px; }
 h2 { height: ${layout.SECTION_TITLE_HEIGHT}px; padding-bottom: 6px; font-size: 20px; line-height: 22px;
   border-bottom: 2px solid ${colors.navy}; color: ${colors.navy}; }
-h3 { min-height: ${layout.TABLE_TITLE_HEIGHT}px; padding: 13px ${layout.CELL_PADDING_X}px 5px;
+h3 { min-height: ${layout.TABLE_TITLE_HEIGHT}px; padding: 18px ${layout.CELL_PADDING_X}px 6px;
   font-size: ${layout.TABLE_TITLE_TEXT.fontSize}px; line-height: ${layout.TABLE_TITLE_LINE_HEIGHT}px; }
 small { color: ${colors.mutedText}; font-size: 11px; font-weight: normal; line-height: 16px; }
 mark { padding: 0 3px; margin: 0 -3px; border-radius: 3px; background: ${colors.attentionFill};
   color: ${colors.attention}; font-weight: bold; }
 table { width: ${layout.CONTENT_WIDTH}px; border-spacing: 0; table-layout: fixed; }
 th { height: ${layout.COLUMN_HEADER_HEIGHT}px; padding: 0 ${layout.CELL_PADDING_X}px;
-  background: ${colors.navy}; color: ${colors.onNavy}; font-size: 9px; }
+  border-bottom: 1px solid ${colors.navy}; background: ${colors.headerFill}; font-size: 9px; }
 .drops th:nth-child(n + 4):not(:last-child) { padding: 0; }
 .stats th + th { padding-left: 0; }
 ${SUMMARY_CSS}${DROP_TABLE_CSS}${PHOTO_CSS}`;

@@ -46,7 +46,7 @@ export async function loadReportPhotos(
   services: PhotoServices,
   report: ProjectReport,
   mediaItems: readonly MediaItem[],
-  onProgress: (doneCount: number, totalCount: number) => void,
+  startPhoto: (index: number, count: number) => Promise<void>,
 ): Promise<ReportPhotos> {
   const listedDrops = report.idfSections.flatMap((section) => section.drops);
   const dropIndexes = new Map(listedDrops.map((drop, index) => [drop.id, index]));
@@ -61,7 +61,7 @@ export async function loadReportPhotos(
 
   const photos: ReportPhoto[] = [];
   for (const { item, indexes } of entries) {
-    onProgress(photos.length, entries.length);
+    await startPhoto(photos.length, entries.length);
     photos.push({
       dataUri: await readDataUri(services, item),
       caption: item.caption,

@@ -24,7 +24,7 @@ const NUMBER_COLUMNS: Column[] = [
 const NAME_WIDTH = NUMBER_COLUMNS.reduce((rest, { width }) => rest - width, CONTENT_WIDTH);
 
 /** Vertical cell paddings, loosest first. The first that keeps the summary on one page is used. */
-const ROW_PADDINGS = [7, 5, 3, 2, 1, 0];
+const ROW_PADDINGS = [9, 7, 5, 4, 3, 2, 1, 0];
 const MULTI_PAGE_ROW_PADDING = 3;
 
 function buildStatsRow(name: string, stats: DropStats, paddingY: number, className = ''): Block {
