@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { Image, StyleSheet } from 'react-native';
 
 import { AppButton } from '../ui/AppButton';
+import { AppLogo } from '../ui/AppLogo';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { HomeHeader } from './HomeHeader';
@@ -23,12 +23,10 @@ export function EmptyHome() {
       }
     >
       <EmptyState
-        icon={<Image source={require('../../assets/logo.png')} aria-hidden style={styles.logo} />}
+        icon={<AppLogo size={104} />}
         title="No projects yet"
         message="Track each cable from rough-in to patch. Everything stays on this phone and works without signal."
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ logo: { width: 104, height: 104 } });

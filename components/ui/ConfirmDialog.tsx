@@ -14,7 +14,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   /** The dialog is busy until it settles, and shows its rejection. The caller closes the dialog. */
   onConfirm: () => Promise<unknown> | void;
-  cancelLabel?: string;
+  /** Null omits the button, for a dialog that only informs. */
+  cancelLabel?: string | null;
   destructive?: boolean;
   onDismiss: () => void;
 }
@@ -52,12 +53,12 @@ export function ConfirmDialog({
                 busy={isPending}
                 onPress={() => runAction(async () => onConfirm())}
               />
-              <AppButton
+              {cancelLabel !== null && (<AppButton
                 variant="text"
                 label={cancelLabel}
                 disabled={isPending}
                 onPress={onDismiss}
-              />
+              />)}
             </View>
           </ScrollView>
         </View>
