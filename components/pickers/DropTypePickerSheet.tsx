@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { saveDropType } from '../../contexts/store/dropTypeThunks';
+import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
+import { selectDropTypes } from '../../contexts/store/selectors';
+import { NO_TYPE_LABEL } from '../../services/models/labels';
+import { ListRow } from '../ui/ListRow';
+import { PickerSheet } from '../ui/PickerSheet';
+import { TextEntrySheet } from '../ui/TextEntrySheet';
+import { SPACING } from '../ui/theme';
+import { DropTypeSuggestions } from './DropTypeSuggestions';
+import { buildPickerOptions } from './pickerOptions';
+import type { RecordPickerSheetProps } from './pickerProps';
+
+export function DropTypePickerSheet({
+  title = 'Type',
+  excludedId,
+  ...sheetProps
+}: RecordPickerSheetProps) {
+  const { onChange, onDismiss } = sheetProps;
+  const dispatch = useAppDispatch();
+  const dropTypes = useAppSelector(selectDropTypes);
+  const [isCreating, setIsCreating] = useState(false);
+
+  if (isCreating) {
+    return (
+      <TextEntrySheet
+        title="New type"
+        label="Type name"
+        placeholder="Intercom, clock, display"
+        submitLabel="Create type"
+        onSubmit={async (name) => {
+          const { dropType } = await dispatch(saveDropType(name));
+          onChange(dropType.id);
+        }}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  return (
+    <PickerSheet
+      {...sheetProps}
+      title={title}
+      options={buildPickerOptions(dropTypes, NO_TYPE_LABEL, excludedId)}
+    >
+      <ListRow icon="plus" title="New type" onPress={() => setIsCreating(true)} />
+      <DropTypeSuggestions
+        style={styles.suggestions}
+        onCreate={(dropTypeId) => {
+          onDismiss();
+          onChange(dropTypeId);
+        }}
+      />
+    </PickerSheet>
+  );
+}
+
+const styles = StyleSheet.create({ suggestions: { paddingHorizontal: SPACING.lg } });
