@@ -1,0 +1,81 @@
+import type { Drop, DropType, Idf } from '../models/entities';
+import { buildDrop, buildIdf, type EditContext } from '../models/factories';
+import { getProjectContents, type Records } from '../records/records';
+import { normalizeName } from '../text/names';
+import type { ImportedDrop } from './importPlan';
+
+function indexByName<Item extends { name: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [normalizeName(item.name), item]));
+}
+
+/** Builds one project's new drops, and the IDFs and types that their names need. */
+export class DropBuilder {
+  readonly newDrops: Drop[] = [];
+  readonly newIdfs: Idf[] = [];
+  readonly newDropTypes: DropType[] = [];
+  private readonly idfsByName: Map<string, Idf>;
+  private readonly dropTypesByName: Map<string, DropType>;
+  private readonly firstSortOrder: number;
+
+  constructor(
+    records: Records,
+    private readonly projectId: string,
+    private readonly context: EditContext,
+  ) {
+    const { idfs } = getProjectContents(records, projectId);
+    this.idfsByName = indexByName(idfs);
+    this.dropTypesByName = indexByName(records.dropTypes);
+    this.firstSortOrder = idfs.reduce((order, idf) => Math.max(order, idf.sortOrder + 1), 0);
+  }
+
+  resolveIdfId(name: string | null): string | null {
+    if (name === null) return null;
+    let idf = this.idfsByName.get(normalizeName(name));
+    if (!idf) {
+      const sortOrder = this.firstSortOrder + this.newIdfs.length;
+      idf = buildIdf({ projectId: this.projectId, name, sortOrder }, this.context);
+      this.idfsByName.set(normalizeName(name), idf);
+      this.newIdfs.push(idf);
+    }
+    return idf.id;
+  }
+
+  resolveDropTypeId(name: string | null): string | null {
+    if (name === null) return null;
+    let dropType = this.dropTypesByName.get(normalizeName(name));
+    if (!dropType) {
+      dropType = { id: this.context.generateId(), name };
+      this.dropTypesByName.set(normalizeName(name), dropType);
+      this.newDropTypes.push(dropType);
+    }
+    return dropType.id;
+  }
+
+  addDrop(importedDrop: ImportedDrop): void {
+    const values = {
+      projectId: this.projectId,
+      idfId: this.resolveIdfId(importedDrop.idfName),
+      dropTypeId: this.resolveDropTypeId(importedDrop.dropTypeName),
+      cableIds: importedDrop.cableIds,
+      location: importedDrop.location,
+      notes: importedDrop.notes,
+      roughPulled: importedDrop.roughPulled,
+      terminated: importedDrop.terminated,
+      tested: importedDrop.tested,
+      patched: importedDrop.patched,
+      completeOverride: importedDrop.completeOverride,
+      attention: importedDrop.attention,
+    };
+    this.newDrops.push(buildDrop(values, this.context));
+  }
+
+  buildChangeSet(updatedDrops: readonly Drop[]) {
+    return {
+      drops: { put: [...updatedDrops, ...this.newDrops] },
+      idfs: { put: this.newIdfs },
+      dropTypes: { put: this.newDropTypes },
+    };
+  }
+}
+
+export type NewRecords = Pick<DropBuilder, 'newDrops' | 'newIdfs' | 'newDropTypes'>;

@@ -1,0 +1,156 @@
+import {
+  createWarningReporter,
+  getCellText,
+  getColumnLetter,
+  isFilled,
+  quoteText,
+  type Cell,
+  type RowReference,
+  type RowWarning,
+  type SheetRow,
+  type WarningReporter,
+} from '../sheet';
+import { countHeaderNames, getHeaderKey, type ColumnRole } from './columnRoles';
+import { findPeriod, mapColumns, type ColumnRoles } from './mapColumns';
+import { getHeaderNames, listBodyRows, type Table } from './table';
+
+/** The column indexes of each role. */
+type RoleColumns = Partial<Record<ColumnRole, number[]>>;
+
+export interface DataRow extends RowReference {
+  cells: Cell[];
+  columns: RoleColumns;
+  reportWarning: WarningReporter;
+}
+
+const TOTALS_LABEL = /^(grand |sub-? ?)?totals?\b(?![-_.]?\d)|\btotals?:?$/i;
+
+export function listCells({ cells, columns }: DataRow, role: ColumnRole): Cell[] {
+  return (columns[role] ?? []).map((columnIndex) => cells[columnIndex] ?? '');
+}
+
+export function getCell({ cells, columns }: DataRow, role: ColumnRole): Cell {
+  return cells[columns[role]?.[0] ?? -1] ?? '';
+}
+
+/** One entry for each of the tables that stand side by side, which is usually one. */
+function splitIntoBlocks(columnRoles: ColumnRoles): RoleColumns[] {
+  const columns = columnRoles.flatMap((role, index) => (role ? [{ role, index }] : []));
+  const period = findPeriod(columns.map(({ role }) => role));
+  const blocks: RoleColumns[] = [];
+  columns.forEach(({ role, index }, position) => {
+    const block = (blocks[Math.floor(position / period)] ??= {});
+    (block[role] ??= []).push(index);
+  });
+  return blocks;
+}
+
+function isTotalsRow(cells: Cell[], idText: string): boolean {
+  if (TOTALS_LABEL.test(idText)) return true;
+  return /^[\d,.]*$/.test(idText) && TOTALS_LABEL.test(getCellText(cells.find(isFilled)));
+}
+
+function reportSkippedSheet({ sheet }: Table, warnings: RowWarning[]): void {
+  const rowNumber = sheet.rows[0]?.rowNumber ?? 1;
+  warnings.push({ sheetName: sheet.name, rowNumber, message: 'This whole sheet was left out.' });
+}
+
+/** A title is expected above the header. A row that looks like data there is reported. */
+function reportDataAboveHeader(table: Table, warnings: RowWarning[]): void {
+  const { sheet, headerRowIndex, columnRoles } = table;
+  const filledCount = (row: SheetRow) =>
+    row.cells.filter((cell, index) => columnRoles[index] && isFilled(cell)).length;
+  for (const row of sheet.rows.slice(0, headerRowIndex ?? 0)) {
+    const idText = getCellText(row.cells[columnRoles.indexOf('cableId')]);
+    if (/^\S*\d\S*$/.test(idText) && filledCount(row) > 1) {
+      const message = `Skipped: ${quoteText(idText)} is above the header row.`;
+      warnings.push({ sheetName: sheet.name, rowNumber: row.rowNumber, message });
+    }
+  }
+}
+
+function reportRepeatedHeaderNames(table: Table, warnings: RowWarning[]): void {
+  const { sheet, headerRowIndex, columnRoles } = table;
+  const headerNames = getHeaderNames(sheet, headerRowIndex);
+  const headerKeys = headerNames.map(getHeaderKey);
+  headerKeys.forEach((headerKey, index) => {
+    const firstIndex = headerKeys.indexOf(headerKey);
+    if (!headerKey || columnRoles[index] || !columnRoles[firstIndex]) return;
+    const hasOtherValues = listBodyRows(table).some(
+      ({ cells }) =>
+        isFilled(cells[index]) && getCellText(cells[index]) !== getCellText(cells[firstIndex]),
+    );
+    if (!hasOtherValues) return;
+    warnings.push({
+      sheetName: sheet.name,
+      rowNumber: sheet.rows[headerRowIndex ?? 0]?.rowNumber ?? 1,
+      message: `Two columns are named ${quoteText(headerNames[index] ?? '')}. Column ${getColumnLetter(firstIndex)} was read, and column ${getColumnLetter(index)} was not.`,
+    });
+  });
+}
+
+function listTableRows(table: Table, roles: readonly ColumnRole[], warnings: RowWarning[]) {
+  const { sheet, headerRowIndex } = table;
+  const firstHeaderCells = sheet.rows[headerRowIndex ?? -1]?.cells;
+  const firstHeaderText = firstHeaderCells?.map(getHeaderKey).join(' ').trim();
+  const rowsByBlock: DataRow[][] = [];
+  let columnRoles = table.columnRoles;
+  let blocks = splitIntoBlocks(columnRoles);
+  let headerLength = Math.max(firstHeaderCells?.length ?? Infinity, columnRoles.length);
+
+  for (const { rowNumber, cells } of listBodyRows(table)) {
+    const reference = { sheetName: sheet.name, rowNumber };
+    const reportWarning = createWarningReporter(warnings, reference);
+    const idText = getCellText(cells[columnRoles.indexOf('cableId')]);
+
+    if (firstHeaderCells && !/\d\d|-\d/.test(idText) && countHeaderNames(cells) > 0) {
+      const headerKeys = cells.map(getHeaderKey);
+      const isRepeat = headerKeys.join(' ').trim() === firstHeaderText;
+      const nextRoles = isRepeat ? table.columnRoles : mapColumns(headerKeys, roles, []);
+      const idName = getCellText(cells[nextRoles.indexOf('cableId')]);
+      if (isRepeat || (/^\D+$/.test(idName) && new Set(nextRoles.filter(Boolean)).size > 1)) {
+        [columnRoles, blocks, headerLength] = [nextRoles, splitIntoBlocks(nextRoles), cells.length];
+        reportWarning(
+          isRepeat
+            ? 'Skipped: it repeats the header row.'
+            : 'Read as a new header for the rows below it.',
+        );
+        continue;
+      }
+    }
+    if (isTotalsRow(cells, idText)) {
+      reportWarning('Skipped: it is a totals row.');
+      continue;
+    }
+    // In delimited text, an unquoted delimiter inside a value shifts the cells after it.
+    const extraCell = sheet.name === null ? cells.slice(headerLength).find(isFilled) : undefined;
+    if (extraCell !== undefined) {
+      reportWarning(
+        `It has more cells than the header, so ${quoteText(getCellText(extraCell))} was not read. Check its other values.`,
+      );
+    }
+    blocks.forEach((columns, blockIndex) => {
+      const isBlank =
+        blocks.length > 1 &&
+        !Object.values(columns).some((indexes) => indexes.some((index) => isFilled(cells[index])));
+      if (!isBlank)
+        (rowsByBlock[blockIndex] ??= []).push({ ...reference, cells, columns, reportWarning });
+    });
+  }
+  return rowsByBlock.flat();
+}
+
+/** The data rows of `table`. Adds a warning for each other row, and for a sheet that is left out. */
+export function listDataRows(
+  table: Table,
+  roles: readonly ColumnRole[],
+  warnings: RowWarning[],
+): DataRow[] {
+  if (!table.isIncluded) {
+    if (!table.sheet.isHidden) reportSkippedSheet(table, warnings);
+    return [];
+  }
+  reportDataAboveHeader(table, warnings);
+  reportRepeatedHeaderNames(table, warnings);
+  return listTableRows(table, roles, warnings);
+}

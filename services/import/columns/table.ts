@@ -1,0 +1,149 @@
+import { collapseWhitespace, getCellText, isFilled, type Sheet } from '../sheet';
+import { countHeaderNames, getHeaderKey, type ColumnRole } from './columnRoles';
+import { mapColumns, type ColumnRoles } from './mapColumns';
+
+/** A sheet and the choices of how to read it. */
+export interface Table {
+  sheet: Sheet;
+  isIncluded: boolean;
+  /** An index into `sheet.rows`, or null when the first row is already data. */
+  headerRowIndex: number | null;
+  columnRoles: ColumnRoles;
+}
+
+/** The header is looked for among this many non-blank rows. */
+export const HEADER_SEARCH_ROW_COUNT = 50;
+const SAMPLE_ROW_COUNT = 25;
+const MAX_COLUMN_COUNT = 200;
+
+export function listBodyRows({ sheet, headerRowIndex }: Pick<Table, 'sheet' | 'headerRowIndex'>) {
+  return sheet.rows.slice((headerRowIndex ?? -1) + 1);
+}
+
+/** Completes a header from the row above, where a header on two rows has the rest of its names. */
+export function getHeaderNames({ rows }: Sheet, headerRowIndex: number | null): string[] {
+  const row = rows[headerRowIndex ?? -1];
+  if (!row) return [];
+  const previousRow = rows[(headerRowIndex ?? 0) - 1];
+  const upperCells = previousRow?.rowNumber === row.rowNumber - 1 ? previousRow.cells : [];
+  const canComplete = upperCells.filter(isFilled).length > 1;
+  const columnCount = Math.max(row.cells.length, canComplete ? upperCells.length : 0);
+  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
+    const name = collapseWhitespace(getCellText(row.cells[index]));
+    const fullName = collapseWhitespace(`${getCellText(upperCells[index])} ${name}`);
+    return canComplete && !/\d/.test(name) && countHeaderNames([fullName]) > 0 ? fullName : name;
+  });
+}
+
+export function buildTable(
+  sheet: Sheet,
+  headerRowIndex: number | null,
+  roles: readonly ColumnRole[],
+): Table {
+  const firstBodyIndex = (headerRowIndex ?? -1) + 1;
+  const sampleRows = sheet.rows.slice(firstBodyIndex, firstBodyIndex + SAMPLE_ROW_COUNT);
+  const headerKeys = getHeaderNames(sheet, headerRowIndex).map(getHeaderKey);
+  const columnRoles = mapColumns(headerKeys, roles, sampleRows);
+  return { sheet, isIncluded: true, headerRowIndex, columnRoles };
+}
+
+/** Values such as `MDF` and `Drop 1` also read as column names, so a later row must be clearly better. */
+function scoreHeader({ sheet, headerRowIndex, columnRoles }: Table): number {
+  const names = getHeaderNames(sheet, headerRowIndex);
+  const roleCount = new Set(columnRoles.filter(Boolean)).size;
+  const idNames = names.filter((_, index) => columnRoles[index] === 'cableId');
+  const [firstIdName] = idNames;
+  if (firstIdName === undefined) return roleCount > 1 ? roleCount : 0;
+  if (idNames.length === 1 && /\d/.test(firstIdName) && roleCount < 3) return 0;
+  return roleCount + 2 + Math.min(names.filter(Boolean).length, 9) / 10;
+}
+
+function detectTable(sheet: Sheet, roles: readonly ColumnRole[]): Table {
+  let bestTable = buildTable(sheet, null, roles);
+  let bestScore = 0;
+  sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).forEach(({ cells }, rowIndex) => {
+    if (countHeaderNames(cells.slice(0, MAX_COLUMN_COUNT)) === 0) return;
+    const table = buildTable(sheet, rowIndex, roles);
+    const score = scoreHeader(table);
+    // Past a header with cable IDs come its data rows, and only its own second row can replace it.
+    const isPastData =
+      bestTable.columnRoles.includes('cableId') &&
+      bestScore >= 4 &&
+      listBodyRows(bestTable)
+        .slice(0, rowIndex - (bestTable.headerRowIndex ?? 0) - 1)
+        .some((row) => /\d/.test(getCellText(row.cells[bestTable.columnRoles.indexOf('cableId')])));
+    if (score > bestScore && !isPastData) [bestTable, bestScore] = [table, score];
+  });
+  return bestTable;
+}
+
+/** Includes the visible sheets that have all `requiredRoles` or, when none has, the likeliest one. */
+export function detectTables(
+  sheets: readonly Sheet[],
+  roles: readonly ColumnRole[],
+  requiredRoles: readonly ColumnRole[],
+): Table[] {
+  const tables = sheets.map((sheet) => detectTable(sheet, roles));
+  const visibleTables = tables.filter(({ sheet }) => !sheet.isHidden);
+  const completeTables = visibleTables.filter(({ columnRoles }) =>
+    requiredRoles.every((role) => columnRoles.includes(role)),
+  );
+  const [largestTable] = (visibleTables.length > 0 ? visibleTables : [...tables]).sort(
+    (left, right) => right.sheet.rows.length - left.sheet.rows.length,
+  );
+  return tables.map((table) => ({
+    ...table,
+    isIncluded: completeTables.length > 0 ? completeTables.includes(table) : table === largestTable,
+  }));
+}
+
+export interface ColumnSample {
+  columnIndex: number;
+  headerName: string;
+  values: string[];
+}
+
+/** The columns that have a name or a value, each with its first distinct values. */
+export function listColumnSamples(table: Table, valueCount: number): ColumnSample[] {
+  const headerNames = getHeaderNames(table.sheet, table.headerRowIndex);
+  const rows = listBodyRows(table).slice(0, SAMPLE_ROW_COUNT * 4);
+  const columnCount = Math.max(headerNames.length, ...rows.map(({ cells }) => cells.length));
+  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, columnIndex) => {
+    const values = rows.map(({ cells }) => collapseWhitespace(getCellText(cells[columnIndex])));
+    return {
+      columnIndex,
+      headerName: headerNames[columnIndex] ?? '',
+      values: [...new Set(values.filter(Boolean))].slice(0, valueCount),
+    };
+  }).filter(({ headerName, values }) => headerName !== '' || values.length > 0);
+}
+
+const MULTI_COLUMN_ROLES: readonly ColumnRole[] = ['cableId', 'location', 'notes', 'testDate'];
+
+/** A role that only one column can have moves from its previous column. */
+export function setColumnRole(table: Table, columnIndex: number, role: ColumnRole | null): Table {
+  const isExclusive = role !== null && !MULTI_COLUMN_ROLES.includes(role);
+  const length = Math.max(table.columnRoles.length, columnIndex + 1);
+  const columnRoles = Array.from({ length }, (_, index) => {
+    if (index === columnIndex) return role;
+    const currentRole = table.columnRoles[index] ?? null;
+    return isExclusive && currentRole === role ? null : currentRole;
+  });
+  return { ...table, columnRoles };
+}
+
+/** Says what the user must still choose before the tables can be read, or returns null. */
+export function describeMissingChoice(
+  tables: readonly Table[],
+  requiredRoles: readonly ('cableId' | 'result')[],
+): string | null {
+  const includedTables = tables.filter(({ isIncluded }) => isIncluded);
+  if (includedTables.length === 0) return 'Choose at least one sheet.';
+  for (const { sheet, columnRoles } of includedTables) {
+    const role = requiredRoles.find((requiredRole) => !columnRoles.includes(requiredRole));
+    if (!role) continue;
+    const column = tables.length > 1 ? `column of “${sheet.name}”` : 'column';
+    return `Choose the ${column} that holds the ${role === 'result' ? 'PASS or FAIL results' : 'cable IDs'}.`;
+  }
+  return null;
+}

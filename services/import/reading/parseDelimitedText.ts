@@ -1,0 +1,60 @@
+import Papa from 'papaparse';
+
+import { UserError } from '../../models/errors';
+import { countHeaderNames } from '../columns/columnRoles';
+import { isFilled, type Sheet, type SheetRow } from '../sheet';
+
+/** A tie goes to the earlier one. Tab is first, so a single column keeps the commas in its cells. */
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 8192;
+const SAMPLE_ROW_COUNT = 30;
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
+/** `="001"` and `'001` are how programs stop a spreadsheet from converting or running a cell. */
+const TEXT_ESCAPE = /^="(.*)"$|^'([-=+@\d].*)$/;
+
+function parseRows(text: string, delimiter: string, preview = 0) {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
+}
+
+/**
+ * Prefers the delimiter that reveals the most column names and, in a file without any, the one
+ * that splits the most rows. papaparse's own detection is misled by title rows.
+ */
+function detectDelimiter(text: string): string {
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+  const candidates = DELIMITERS.map((delimiter) => {
+    const rows = parseRows(sample, delimiter, SAMPLE_ROW_COUNT).data;
+    const nameCounts = rows.map(countHeaderNames);
+    const nameCount = Math.max(0, ...nameCounts);
+    const splitRowCount = rows.filter((cells) => cells.length > 1).length;
+    const isHeaderSplit = (rows[nameCounts.indexOf(nameCount)]?.length ?? 0) > 1;
+    const tieBreak = nameCount === 0 || isHeaderSplit ? splitRowCount : 0;
+    return { delimiter, score: nameCount * (SAMPLE_ROW_COUNT + 1) + tieBreak };
+  });
+  return candidates.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
+}
+
+function unescapeCell(cell: string): string {
+  return cell[0] === '=' || cell[0] === "'" ? cell.replace(TEXT_ESCAPE, '$1$2') : cell;
+}
+
+export function parseDelimitedText(rawText: string): Sheet {
+  const fullText = rawText.replace(/\r\n?/g, '\n');
+  const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(fullText) ?? [];
+  const text = fullText.slice(separatorLine.length);
+  const { data, errors } = parseRows(text, declaredDelimiter ?? detectDelimiter(text));
+
+  // After a stray quotation mark, the following rows would be read as the text of one cell.
+  const [quoteError] = errors;
+  if (quoteError) {
+    throw new UserError(
+      `Row ${(quoteError.row ?? 0) + 1} has a quotation mark (") that is not closed. Correct that row, or save the file as XLSX.`,
+    );
+  }
+
+  const rows: SheetRow[] = [];
+  data.forEach((cells, index) => {
+    if (cells.some(isFilled)) rows.push({ rowNumber: index + 1, cells: cells.map(unescapeCell) });
+  });
+  return { name: null, isHidden: false, rows };
+}

@@ -1,0 +1,71 @@
+/** A workbook cell that holds a date or a formula error. A date's `text` is `yyyy-MM-dd[ HH:mm:ss]`. */
+export interface NonTextCell {
+  kind: 'date' | 'error';
+  text: string;
+}
+
+export type Cell = string | NonTextCell;
+
+export interface SheetRow {
+  /** 1-based, as a spreadsheet program shows it. */
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface Sheet {
+  /** Null for CSV, TSV and pasted rows. */
+  name: string | null;
+  isHidden: boolean;
+  /** Without the blank rows. */
+  rows: SheetRow[];
+}
+
+export interface RowReference {
+  sheetName: string | null;
+  rowNumber: number;
+}
+
+/** A row that was skipped or partly read. `message` is written for the user. */
+export interface RowWarning extends RowReference {
+  message: string;
+}
+
+export type WarningReporter = (message: string) => void;
+
+const ZERO_WIDTH_CHARACTERS = /[\u200B\u2060\uFEFF]/g;
+const MAX_QUOTED_LENGTH = 40;
+
+export function getCellText(cell: Cell | undefined): string {
+  return (typeof cell === 'object' ? cell.text : (cell ?? '')).trim();
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(ZERO_WIDTH_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+}
+
+export function isFilled(cell: Cell | undefined): boolean {
+  return getCellText(cell) !== '';
+}
+
+/** Quotes a cell's text for a message, on one line and shortened. */
+export function quoteText(text: string): string {
+  const line = collapseWhitespace(text);
+  return `“${line.length > MAX_QUOTED_LENGTH ? `${line.slice(0, MAX_QUOTED_LENGTH)}…` : line}”`;
+}
+
+/** Index 0 gives `A`, and index 26 gives `AA`. */
+export function getColumnLetter(columnIndex: number): string {
+  const letter = String.fromCharCode(65 + (columnIndex % 26));
+  return columnIndex < 26 ? letter : getColumnLetter(Math.floor(columnIndex / 26) - 1) + letter;
+}
+
+export function formatRowReference({ sheetName, rowNumber }: RowReference): string {
+  return sheetName === null ? `Row ${rowNumber}` : `${sheetName}, row ${rowNumber}`;
+}
+
+export function createWarningReporter(
+  warnings: RowWarning[],
+  { sheetName, rowNumber }: RowReference,
+): WarningReporter {
+  return (message) => warnings.push({ sheetName, rowNumber, message });
+}
