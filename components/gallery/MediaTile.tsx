@@ -1,0 +1,42 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { MEDIA_KIND_LABELS } from '../../services/media/mediaKinds';
+import type { MediaItem } from '../../services/models/entities';
+import { formatDayAndTime } from '../../services/text/dates';
+import { AppText } from '../ui/AppText';
+import { RADIUS, SPACING } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { MediaThumbnail } from './MediaThumbnail';
+
+interface MediaTileProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  item: MediaItem;
+  /** The second line. Defaults to when the item was added. */
+  detail?: string;
+  onPress: () => void;
+}
+
+/** `children` lie over the thumbnail. */
+export function MediaTile({ item, detail, children, ...props }: PropsWithChildren<MediaTileProps>) {
+  const addedTime = formatDayAndTime(item.createdAt, useServices().clock.now());
+  const title = item.caption || MEDIA_KIND_LABELS[item.kind];
+  return (
+    <Touchable {...props} label={`${title}, ${detail ?? addedTime}`} style={styles.tile}>
+      <MediaThumbnail item={item} style={styles.thumbnail} />
+      <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
+        {title}
+      </AppText>
+      <AppText variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
+        {detail ?? addedTime}
+      </AppText>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { paddingBottom: SPACING.sm, borderRadius: RADIUS.control },
+  thumbnail: { marginBottom: SPACING.xs },
+  text: { paddingHorizontal: 2 },
+});

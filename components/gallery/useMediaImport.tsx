@@ -1,0 +1,145 @@
+import { useRef, useState } from 'react';
+
+import { useProject } from '../../contexts/ProjectContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAppDispatch } from '../../contexts/store/hooks';
+import {
+  addMediaItem,
+  capturePhoto,
+  type MediaTarget,
+} from '../../contexts/store/mediaImportThunks';
+import type { PickedFile } from '../../services/device/types';
+import { removeFiles } from '../../services/media/mediaFiles';
+import { getKindNoun, isPlanKind } from '../../services/media/mediaKinds';
+import type { MediaItem } from '../../services/models/entities';
+import { getUserMessage, SaveError, UserError } from '../../services/models/errors';
+import { showErrorToast } from '../ui/toast';
+import { CameraDeniedSheet } from './CameraDeniedSheet';
+import { ImportFailureSheet, type ImportFailure } from './ImportFailureSheet';
+
+export const MAX_SELECTION_COUNT = 30;
+
+/** `kind` defaults to `photo`. */
+interface ImportRequest extends Partial<Omit<MediaTarget, 'projectId'>> {
+  /** Awaited once the camera is allowed, to persist what Android could discard while it is open. */
+  beforeCameraOpens?: () => Promise<unknown>;
+  onAdded?: (item: MediaItem) => void;
+}
+
+function throwPickerError(cause: unknown): never {
+  throw new UserError('The selection could not be read. Try again with fewer or other files.', {
+    cause,
+  });
+}
+
+/**
+ * Adds images to the current project's gallery, one request at a time. Render `overlay`, which
+ * handles a denied camera and failed files. `progress` holds the props of a `TaskProgress`.
+ */
+export function useMediaImport() {
+  const dispatch = useAppDispatch();
+  const { imagePicker, documentPicker, fileSystem } = useServices();
+  const projectId = useProject().id;
+  const isRunningRef = useRef(false);
+  const [progress, setProgress] = useState<{ label: string; fraction?: number } | null>(null);
+  const [deniedRequest, setDeniedRequest] = useState<ImportRequest | null>(null);
+  const [failure, setFailure] = useState<(ImportFailure & { request: ImportRequest }) | null>(null);
+
+  function buildTarget({ kind = 'photo', caption, dropIds }: ImportRequest): MediaTarget {
+    return { projectId, kind, caption, dropIds };
+  }
+
+  function discardFiles(files: readonly PickedFile[]) {
+    const uris = files.map((file) => file.uri);
+    return removeFiles(fileSystem, uris);
+  }
+
+  async function addFiles(files: readonly PickedFile[], request: ImportRequest) {
+    const target = buildTarget(request);
+    const label = `Adding ${getKindNoun(target.kind)}`;
+    const messages: string[] = [];
+    let unsavedFiles: readonly PickedFile[] = [];
+    let addedCount = 0;
+    for (const [index, file] of files.entries()) {
+      setProgress(
+        files.length === 1
+          ? { label }
+          : { label: `${label} ${index + 1} of ${files.length}`, fraction: index / files.length },
+      );
+      try {
+        const item = await dispatch(addMediaItem(file, target));
+        addedCount++;
+        request.onAdded?.(item);
+      } catch (error) {
+        messages.push(getUserMessage(error));
+        if (error instanceof SaveError) {
+          unsavedFiles = files.slice(index);
+          break;
+        }
+        await discardFiles([file]);
+      }
+    }
+    if (messages.length === 0) return;
+    setFailure({ request, messages, unsavedFiles, addedCount, totalCount: files.length });
+  }
+
+  function runExclusively(task: () => Promise<void>) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    void task()
+      .catch(showErrorToast)
+      .finally(() => {
+        isRunningRef.current = false;
+        setProgress(null);
+      });
+  }
+
+  const takePhoto = (request: ImportRequest = {}) =>
+    runExclusively(async () => {
+      if (!(await imagePicker.requestCameraPermission())) return setDeniedRequest(request);
+      await request.beforeCameraOpens?.();
+      const file = await dispatch(capturePhoto(buildTarget(request)));
+      if (file) await addFiles([file], request);
+    });
+
+  const pickImages = (request: ImportRequest) =>
+    runExclusively(async () => {
+      const files = await imagePicker.pickImages(MAX_SELECTION_COUNT).catch(throwPickerError);
+      await addFiles(files, request);
+    });
+
+  const pickFile = (request: ImportRequest) =>
+    runExclusively(async () => {
+      const file = await documentPicker.pickFile().catch(throwPickerError);
+      if (!file) return;
+      const caption = isPlanKind(buildTarget(request).kind) ? file.name.replace(/\.\w+$/, '') : '';
+      await addFiles([file], { ...request, caption });
+    });
+
+  const overlay = (
+    <>
+      {deniedRequest && (
+        <CameraDeniedSheet
+          onPickImages={() => pickImages(deniedRequest)}
+          onPickFile={() => pickFile(deniedRequest)}
+          onDismiss={() => setDeniedRequest(null)}
+        />
+      )}
+      {failure && (
+        <ImportFailureSheet
+          failure={failure}
+          onRetry={() => {
+            setFailure(null);
+            runExclusively(() => addFiles(failure.unsavedFiles, failure.request));
+          }}
+          onDismiss={() => {
+            setFailure(null);
+            void discardFiles(failure.unsavedFiles);
+          }}
+        />
+      )}
+    </>
+  );
+
+  return { takePhoto, pickImages, pickFile, progress, overlay };
+}
