@@ -1,5 +1,5 @@
 import { BACKUP_STATUS_PREFERENCE, type BackupStatus } from '../../services/backup/backupStatus';
-import type { TaskObserver } from '../../services/backup/progress';
+import type { TaskObserver } from '../../services/tasks/progress';
 import { extractProjectRecords } from '../../services/backup/projectRecords';
 import { shareArchive } from '../../services/backup/shareArchive';
 import { saveAutomaticSnapshot } from '../../services/backup/snapshots';

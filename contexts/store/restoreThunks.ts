@@ -1,7 +1,7 @@
 import type { Archive } from '../../services/backup/archive';
 import { extractMedia, type Rollback } from '../../services/backup/extractMedia';
 import { planRestore, type RestorePlan } from '../../services/backup/planRestore';
-import type { TaskObserver } from '../../services/backup/progress';
+import type { TaskObserver } from '../../services/tasks/progress';
 import { setAsideRawData } from '../../services/backup/rawData';
 import { SaveError } from '../../services/models/errors';
 import { applyChangeSet } from '../../services/records/changeSet';

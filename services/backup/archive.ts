@@ -2,7 +2,7 @@ import type { FileSystem } from '../device/types';
 import type { MediaItem, Timestamp } from '../models/entities';
 import { listMediaPaths } from '../records/mediaPaths';
 import type { Records } from '../records/records';
-import type { ProgressReporter } from './progress';
+import type { ProgressReporter } from '../tasks/progress';
 
 export interface MediaFile {
   size: number;

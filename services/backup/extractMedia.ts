@@ -2,7 +2,7 @@ import type { FileSystem } from '../device/types';
 import { SaveError, UserError } from '../models/errors';
 import type { Archive, MediaFile } from './archive';
 import { assertFreeSpace } from './freeSpace';
-import { CancelledError, createProgressReporter, type TaskObserver } from './progress';
+import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { sumBy } from './summary';
 
 /** Both paths are relative: `sourcePath` to the archive, `targetPath` to the documents directory. */

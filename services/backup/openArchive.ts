@@ -6,7 +6,7 @@ import type { Archive, MediaFile } from './archive';
 import { DamagedFileError, ForeignFileError } from './errors';
 import { withFileReader, withFileWriter } from './fileAccess';
 import { assertManifestCounts, getPagePath, MANIFEST_PATH, validateManifest } from './manifest';
-import { CancelledError, createProgressReporter, type TaskObserver } from './progress';
+import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { listMediaItems, sumBy } from './summary';
 import { parseJson, RecordCollector } from './validation/RecordCollector';
 import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';

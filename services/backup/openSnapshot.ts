@@ -3,7 +3,7 @@ import { findStoredMediaFiles, type Archive } from './archive';
 import { DamagedFileError } from './errors';
 import { withFileReader } from './fileAccess';
 import { assertManifestCounts, validateManifest, type Manifest } from './manifest';
-import { createProgressReporter, type TaskObserver } from './progress';
+import { createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { getSnapshotUri, listSnapshotFiles, type SnapshotFile } from './snapshotFiles';
 import { listMediaItems } from './summary';
 import { parseJson, RecordCollector } from './validation/RecordCollector';

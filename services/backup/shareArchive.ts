@@ -3,7 +3,7 @@ import { UserError } from '../models/errors';
 import { APP_NAME } from '../models/labels';
 import { buildFileName, type FileNameParts } from '../sharing/fileName';
 import { createSharedFileUri } from '../sharing/sharedFiles';
-import type { TaskObserver } from './progress';
+import type { TaskObserver } from '../tasks/progress';
 import { writeArchive, type ArchiveContents, type WrittenArchive } from './writeArchive';
 
 async function writeAndShare<Result>(

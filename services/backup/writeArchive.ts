@@ -8,7 +8,7 @@ import { findStoredMediaFiles, hasMediaFiles } from './archive';
 import { withFileReader, withFileWriter } from './fileAccess';
 import { assertFreeSpace } from './freeSpace';
 import { buildManifest, getPagePath, MANIFEST_PATH } from './manifest';
-import { CancelledError, createProgressReporter, type TaskObserver } from './progress';
+import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { splitIntoPages } from './recordPages';
 import { listMediaItems, sumBy } from './summary';
 import { ZipWriter } from './zip/ZipWriter';

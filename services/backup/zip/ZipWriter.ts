@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { FileReader, FileWriter } from '../../device/types';
 import { readInChunks } from '../fileAccess';
-import type { ProgressReporter } from '../progress';
+import type { ProgressReporter } from '../../tasks/progress';
 
 /** Writes a zip entry by entry, and passes each chunk to the file before it takes the next. */
 export class ZipWriter {

@@ -1,6 +1,6 @@
 import { shareProject } from '../../../contexts/store/backupThunks';
 import { restoreArchive } from '../../../contexts/store/restoreThunks';
-import { CancelledError } from '../../../services/backup/progress';
+import { CancelledError } from '../../../services/tasks/progress';
 import { assertValidReferences } from '../../../services/backup/validation/references';
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
 import { applyChangeSet } from '../../../services/records/changeSet';

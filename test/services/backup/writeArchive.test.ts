@@ -5,7 +5,7 @@ import {
   selectBackupStatus,
   shareProject,
 } from '../../../contexts/store/backupThunks';
-import { CancelledError } from '../../../services/backup/progress';
+import { CancelledError } from '../../../services/tasks/progress';
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
 import { applyChangeSet } from '../../../services/records/changeSet';
 import {
