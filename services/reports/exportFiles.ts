@@ -1,4 +1,5 @@
 import type { Services } from '../device/types';
+import { SaveError } from '../models/errors';
 import { getProjectContents, type Records } from '../records/records';
 import { buildFileName, type FileNameParts } from '../sharing/fileName';
 import { createSharedFileUri } from '../sharing/sharedFiles';
@@ -46,6 +47,7 @@ export interface ExportProgress {
 
 export interface ExportFile {
   uri: string;
+  name: string;
   mimeType: string;
 }
 
@@ -62,9 +64,17 @@ type FileIdentity = Pick<FileNameParts, 'name' | 'description'> & {
   extension: keyof typeof MIME_TYPES;
 };
 
+function throwSaveError(cause: unknown): never {
+  throw new SaveError(cause);
+}
+
 function createTarget({ services, date }: ExportContext, identity: FileIdentity): ExportFile {
-  const uri = createSharedFileUri(services, buildFileName({ ...identity, date }));
-  return { uri, mimeType: MIME_TYPES[identity.extension] };
+  const name = buildFileName({ ...identity, date });
+  return {
+    uri: createSharedFileUri(services, name),
+    name,
+    mimeType: MIME_TYPES[identity.extension],
+  };
 }
 
 async function saveFile(
@@ -74,7 +84,7 @@ async function saveFile(
 ): Promise<ExportFile> {
   await context.startStep('Saving the file', 0.9);
   const file = createTarget(context, identity);
-  await context.services.fileSystem.writeFile(file.uri, content);
+  await context.services.fileSystem.writeFile(file.uri, content).catch(throwSaveError);
   return file;
 }
 
@@ -96,7 +106,7 @@ async function createPdf(context: ExportContext, projectId: string, options: Pdf
 
   const { name } = report.project;
   const file = createTarget(context, { name, description: 'progress report', extension: 'pdf' });
-  await services.fileSystem.moveFile(printedUri, file.uri);
+  await services.fileSystem.moveFile(printedUri, file.uri).catch(throwSaveError);
   return file;
 }
 

@@ -1,5 +1,6 @@
 import type { Services } from '../../device/types';
 import type { Drop, MediaItem } from '../../models/entities';
+import { UserError } from '../../models/errors';
 import { sortByKey } from '../../text/naturalOrder';
 import type { ProjectReport } from '../reportData';
 
@@ -7,6 +8,9 @@ import type { ProjectReport } from '../reportData';
 export const MAX_REPORT_PHOTO_COUNT = 48;
 
 const PHOTO_ENCODING = { maxDimension: 800, format: 'jpeg', quality: 0.6 } as const;
+
+const FAILURE_MESSAGE =
+  'A photo could not be added: it is damaged, or device storage is full. Retry, or turn off Include photos.';
 
 export interface ReportPhoto {
   /** Null when the file is missing. */
@@ -33,7 +37,11 @@ async function readDataUri(
 ): Promise<string | null> {
   const sourceUri = fileSystem.documentDirectoryUri + displayPath;
   if ((await fileSystem.getFileSize(sourceUri)) === null) return null;
-  const { uri } = await imageProcessor.encodeImage(sourceUri, PHOTO_ENCODING);
+  const { uri } = await imageProcessor
+    .encodeImage(sourceUri, PHOTO_ENCODING)
+    .catch((cause: unknown) => {
+      throw new UserError(FAILURE_MESSAGE, { cause });
+    });
   try {
     return `data:image/jpeg;base64,${await fileSystem.readBase64(uri)}`;
   } finally {

@@ -29,11 +29,12 @@ const LEFT: Partial<Alignment> = {
   indent: 1,
 };
 const CENTER: Partial<Alignment> = { horizontal: 'center', vertical: 'middle' };
-const RIGHT: Partial<Alignment> = { horizontal: 'right', vertical: 'middle', indent: 1 };
+const RIGHT: Partial<Alignment> = { horizontal: 'right', vertical: 'middle' };
 const THIN_RULE: Partial<Borders> = { bottom: { style: 'thin', color: getColor('rule') } };
 
-export const COUNT_FORMAT = '#,##0';
-export const PERCENT_FORMAT = '[=0]0%;[=1]0%;0.0%';
+// `_)` pads the right edge. LibreOffice drops a right indent next to a conditional fill.
+export const COUNT_FORMAT = '#,##0_)';
+export const PERCENT_FORMAT = '[=0]0%_);[=1]0%_);0.0%_)';
 
 /** The text format keeps a typed `001` or `=A1` as text. */
 const TEXT_FORMAT = '@';
@@ -42,6 +43,7 @@ const BODY: CellStyle = { font: createFont('text'), border: THIN_RULE };
 const TEXT: CellStyle = { ...BODY, alignment: LEFT, numFmt: TEXT_FORMAT };
 const UNLOCKED: CellStyle = { protection: { locked: false } };
 const BAND: CellStyle = { fill: createFill('navy'), alignment: LEFT };
+const HEADER: CellStyle = { ...BAND, font: createFont('onNavy', 10, true) };
 const PANEL: CellStyle = { fill: createFill('panel'), alignment: LEFT };
 
 /** exceljs caches styles by object identity, so cells share these objects. */
@@ -58,13 +60,11 @@ export const CELL_STYLES = {
     font: createFont('mutedText'),
     alignment: { ...LEFT, vertical: 'top' },
   },
-  textHeader: { ...BAND, font: createFont('onNavy', 10, true) },
-  flagHeader: {
-    ...BAND,
-    font: createFont('onNavy', 10, true),
-    alignment: { ...CENTER, wrapText: true },
-  },
-  numberHeader: { ...BAND, font: createFont('onNavy', 10, true), alignment: RIGHT },
+  textHeader: HEADER,
+  // At the top, which leaves the bottom of the cell to the filter button.
+  leftFilterHeader: { ...HEADER, alignment: { ...LEFT, vertical: 'top' } },
+  centeredFilterHeader: { ...HEADER, alignment: { ...CENTER, vertical: 'top', wrapText: true } },
+  numberHeader: { ...HEADER, alignment: RIGHT, numFmt: '@_)' },
   text: TEXT,
   editableText: { ...TEXT, ...UNLOCKED },
   cableIds: { ...TEXT, font: { ...createFont('text', 10, true), name: 'Courier New', family: 3 } },
@@ -74,10 +74,9 @@ export const CELL_STYLES = {
   date: {
     ...BODY,
     font: createFont('mutedText'),
-    alignment: RIGHT,
-    numFmt: 'mmm d, yyyy h:mm AM/PM',
+    alignment: CENTER,
+    numFmt: 'yyyy-mm-dd hh:mm',
   },
-  hidden: {},
 } satisfies Record<string, CellStyle>;
 
 /** Added to the style of each cell in a totals row. */

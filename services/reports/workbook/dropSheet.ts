@@ -12,43 +12,12 @@ import {
   YES,
   type DropSheetColumn,
 } from '../workbookLayout';
-import { CELL_STYLES, HIGHLIGHTS, type CellStyle } from './cellStyles';
+import { HIGHLIGHTS, type CellStyle } from './cellStyles';
 import { escapeCellText } from './cellText';
+import { buildColumns, COLUMN_FORMATS } from './dropColumnFormats';
 import { addHighlight, getColumnLetter, setHeaderRow, writeRow } from './sheetSetup';
 
 export const FIRST_DROP_ROW = 2;
-
-interface ColumnFormat {
-  width: number;
-  style: CellStyle;
-  headerStyle: CellStyle;
-}
-
-const { textHeader, flagHeader, numberHeader } = CELL_STYLES;
-const FLAG_FORMAT = { width: 13, style: CELL_STYLES.editableFlag, headerStyle: flagHeader };
-const HIDDEN_FORMAT = { width: 12, style: CELL_STYLES.hidden, headerStyle: CELL_STYLES.hidden };
-
-const COLUMN_FORMATS: Record<DropSheetColumn, ColumnFormat> = {
-  idf: { width: 13, style: CELL_STYLES.text, headerStyle: textHeader },
-  dropType: { width: 16, style: CELL_STYLES.text, headerStyle: textHeader },
-  location: { width: 24, style: CELL_STYLES.editableText, headerStyle: textHeader },
-  cableIds: { width: 38, style: CELL_STYLES.cableIds, headerStyle: textHeader },
-  cableCount: { width: 9, style: CELL_STYLES.centered, headerStyle: flagHeader },
-  roughPulled: FLAG_FORMAT,
-  terminated: FLAG_FORMAT,
-  tested: FLAG_FORMAT,
-  patched: FLAG_FORMAT,
-  completeOverride: FLAG_FORMAT,
-  attention: FLAG_FORMAT,
-  complete: { ...FLAG_FORMAT, style: CELL_STYLES.centered },
-  notes: { width: 46, style: CELL_STYLES.editableText, headerStyle: textHeader },
-  updatedAt: { width: 23, style: CELL_STYLES.date, headerStyle: numberHeader },
-  recordId: HIDDEN_FORMAT,
-  exportedValues: HIDDEN_FORMAT,
-  exportedNotes: HIDDEN_FORMAT,
-  idfKey: HIDDEN_FORMAT,
-  dropTypeKey: HIDDEN_FORMAT,
-};
 
 export const COLUMN_LETTERS = Object.fromEntries(
   DROP_SHEET_COLUMNS.map((column, index) => [column, getColumnLetter(index)]),
@@ -148,15 +117,12 @@ function addFlagRules(sheet: Worksheet, lastRowNumber: number): void {
 
 /** Fills `sheet` with the header and one row per drop, in the layout of `workbookLayout`. */
 export function writeDropSheet(sheet: Worksheet, report: ProjectReport): void {
-  sheet.columns = DROP_SHEET_COLUMNS.map((column) => ({
-    width: COLUMN_FORMATS[column].width,
-    hidden: COLUMN_FORMATS[column] === HIDDEN_FORMAT,
-  }));
+  sheet.columns = buildColumns(report);
   const headerCells = DROP_SHEET_COLUMNS.map((column) => ({
     value: DROP_SHEET_HEADERS[column],
     style: COLUMN_FORMATS[column].headerStyle,
   }));
-  writeRow(sheet, 1, headerCells).height = 44;
+  writeRow(sheet, 1, headerCells).height = 40;
   setHeaderRow(sheet, 1);
   writeDropRows(sheet, report);
 

@@ -15,8 +15,10 @@ export interface DocumentInfo {
   paperSize: PaperSize;
 }
 
-/** A print header holds 255 characters, which the title and the client share. */
-const MAX_HEADER_PART_LENGTH = 120;
+/** A print header holds 255 characters, for the title, the client and their font codes. */
+const MAX_HEADER_PART_LENGTH = 105;
+const HEADER_FONT = '&9&"Arial,Regular"';
+const BOLD_HEADER_FONT = '&9&"Arial,Bold"';
 
 function escapeHeaderText(text: string): string {
   const escapedText = removeUnsafeCharacters(text).replace(/&/g, '&&');
@@ -40,11 +42,15 @@ export async function addSheet(
       fitToPage: true,
       fitToWidth: 1,
       fitToHeight: 0,
-      margins: { left: 0.5, right: 0.5, top: 0.75, bottom: 0.7, header: 0.4, footer: 0.4 },
+      margins: { left: 0.4, right: 0.4, top: 0.75, bottom: 0.7, header: 0.4, footer: 0.4 },
     },
     headerFooter: {
-      oddHeader: `&L&B${escapeHeaderText(title)}&R${escapeHeaderText(client ?? '')}`,
-      oddFooter: `&L${APP_NAME} · ${formatDocumentDate(date)}&C&A&RPage &P of &N`,
+      oddHeader: `&L${BOLD_HEADER_FONT}${escapeHeaderText(title)}&R${HEADER_FONT}${escapeHeaderText(client ?? '')}`,
+      oddFooter: [
+        `&L${HEADER_FONT}${APP_NAME} · ${formatDocumentDate(date)}`,
+        `&C${HEADER_FONT}&A`,
+        `&R${HEADER_FONT}Page &P of &N`,
+      ].join(''),
     },
   });
   // A password would need `crypto`. The protection is against accidental edits only.

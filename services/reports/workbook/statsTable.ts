@@ -34,8 +34,8 @@ const NUMBER_HEADERS: Record<NumberColumn, string> = {
   attention: 'Attention',
 };
 
-const NUMBER_COLUMN_WIDTH = 13;
-const LABEL_COLUMN_WIDTH = 34;
+const NUMBER_COLUMN_WIDTH = 12;
+const LABEL_COLUMN_WIDTH = 32;
 export const TABLE_ROW_HEIGHT = 20;
 const LINE_HEIGHT = 13;
 
@@ -61,7 +61,7 @@ export type TotalCellGetter = (measure: Measure) => CountCell;
 /** A fixed height turns off the automatic one, so it must allow for labels that wrap. */
 function getRowHeight(labels: readonly string[]): number {
   const longestLength = Math.max(1, ...labels.map((label) => label.length));
-  const lineCount = Math.ceil(longestLength / (LABEL_COLUMN_WIDTH - 6));
+  const lineCount = Math.ceil(longestLength / (LABEL_COLUMN_WIDTH - 4));
   return TABLE_ROW_HEIGHT + (lineCount - 1) * LINE_HEIGHT;
 }
 

@@ -1,0 +1,1 @@
+export { ProjectExportScreen as default } from '../../../../components/reports/ProjectExportScreen';

@@ -1,0 +1,58 @@
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { createExport } from '../../contexts/store/exportThunks';
+import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
+import { selectRecords } from '../../contexts/store/selectors';
+import { UserError } from '../../services/models/errors';
+import type { Records } from '../../services/records/records';
+import type { ExportFile, ExportProgress, ExportRequest } from '../../services/reports/exportFiles';
+import { useAsyncAction } from '../ui/useAsyncAction';
+
+const INITIAL_PROGRESS: ExportProgress = { message: 'Getting ready', fraction: 0 };
+
+interface Attempt {
+  requestKey: string;
+  records: Records;
+  file?: ExportFile;
+}
+
+/** Creates the file of `request` and opens the share sheet. */
+export function useExport(request: ExportRequest) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { sharing } = useServices();
+  const records = useAppSelector(selectRecords);
+  const { runAction, isPending, errorMessage } = useAsyncAction();
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const requestKey = JSON.stringify(request);
+
+  const shareFile = ({ uri, mimeType }: ExportFile) =>
+    sharing.shareFile(uri, mimeType).catch((cause: unknown) => {
+      throw new UserError('The share sheet could not be opened.', { cause });
+    });
+
+  const exportAndShare = async () => {
+    setAttempt({ requestKey, records });
+    setProgress(INITIAL_PROGRESS);
+    const file = await dispatch(createExport(request, setProgress));
+    setAttempt({ requestKey, records, file });
+    // On another screen the sheet would interrupt the user's work. The file waits here instead.
+    if (navigation.isFocused()) await shareFile(file);
+  };
+
+  // After an edit or a change of options, the last file is no longer what the screen describes.
+  const isSameRequest = attempt?.requestKey === requestKey;
+  const file = isSameRequest && attempt.records === records ? attempt.file : undefined;
+  return {
+    progress: isPending && !attempt?.file ? progress : null,
+    isPending,
+    errorMessage: isSameRequest ? errorMessage : null,
+    file,
+    startExport: () => runAction(file ? () => shareFile(file) : exportAndShare),
+  };
+}
+
+export type ExportController = ReturnType<typeof useExport>;
