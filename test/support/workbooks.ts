@@ -1,4 +1,4 @@
-import { ValueType, type Cell, type Workbook, type Worksheet } from 'exceljs';
+import type { Cell, Workbook, Worksheet } from 'exceljs';
 
 import { createWorkbook } from '../../services/reports/createWorkbook';
 
@@ -16,7 +16,7 @@ export function listFormulaCells(sheet: Worksheet): Cell[] {
   const cells: Cell[] = [];
   sheet.eachRow((row) =>
     row.eachCell((cell) => {
-      if (cell.type === ValueType.Formula) cells.push(cell);
+      if (cell.formula) cells.push(cell);
     }),
   );
   return cells;
@@ -26,7 +26,7 @@ export function listFormulaCells(sheet: Worksheet): Cell[] {
 export function readRow(sheet: Worksheet, rowNumber: number): unknown[] {
   const values: unknown[] = [];
   sheet.getRow(rowNumber).eachCell({ includeEmpty: true }, (cell) => {
-    values.push(cell.type === ValueType.Formula ? cell.result : cell.value);
+    values.push(cell.formula ? cell.result : cell.value);
   });
   return values;
 }

@@ -16,9 +16,9 @@ export const scenes: Scene[] = [
     name: 'busy',
     url: '/projects/northgate/export?data=sample',
     prepare: async (page) => {
-      // The export stays at the step that saves the file.
+      // The stand-in printer hangs when it cannot write its file.
       await page.evaluate(() => {
-        Cache.prototype.put = () => new Promise(() => undefined);
+        FileSystemFileHandle.prototype.createWritable = () => new Promise(() => undefined);
         window.open = () => null;
       });
       await startExport(page);
