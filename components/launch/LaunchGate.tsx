@@ -9,6 +9,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren } from 'react';
 
 import { useAppSelector } from '../../contexts/store/hooks';
+import { useAutomaticSnapshots } from '../../contexts/useAutomaticSnapshots';
 import { RecoveryScreen } from './RecoveryScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -27,11 +28,12 @@ export function LaunchGate({ children }: PropsWithChildren) {
   const loadStatus = useAppSelector((state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isLoaded = loadStatus !== 'loading' && (areFontsLoaded || fontError !== null);
+  useAutomaticSnapshots();
 
   useEffect(() => {
     if (isLoaded) SplashScreen.hide();
   }, [isLoaded]);
 
   if (!isLoaded) return null;
-  return loadStatus === 'ready' ? children : <RecoveryScreen />;
+  return loadStatus === 'ready' ? children : <RecoveryScreen status={loadStatus} />;
 }

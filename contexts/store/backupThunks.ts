@@ -1,10 +1,9 @@
 import { BACKUP_STATUS_PREFERENCE, type BackupStatus } from '../../services/backup/backupStatus';
 import type { TaskObserver } from '../../services/tasks/progress';
 import { extractProjectRecords } from '../../services/backup/projectRecords';
-import { shareArchive } from '../../services/backup/shareArchive';
+import { shareArchive, type SharedArchive } from '../../services/backup/shareArchive';
 import { saveAutomaticSnapshot } from '../../services/backup/snapshots';
 import { listMediaItems } from '../../services/backup/summary';
-import type { WrittenArchive } from '../../services/backup/writeArchive';
 import { APP_NAME } from '../../services/models/labels';
 import { requireById, type Records } from '../../services/records/records';
 import type { AppThunk } from './createStore';
@@ -55,7 +54,7 @@ export function snapshotPendingChanges(): AppThunk {
     });
 }
 
-export function createBackup(observer?: TaskObserver): AppThunk<WrittenArchive> {
+export function createBackup(observer?: TaskObserver): AppThunk<SharedArchive> {
   return async (dispatch, getState, { services }) => {
     const { records } = getState();
     const lastBackupAt = services.clock.now().toISOString();
@@ -75,7 +74,7 @@ export function shareProject(
   projectId: string,
   { includesPhotos, includesPlans }: ShareOptions,
   observer?: TaskObserver,
-): AppThunk<WrittenArchive> {
+): AppThunk<SharedArchive> {
   return async (_dispatch, getState, { services }) => {
     const records = extractProjectRecords(getState().records, projectId);
     const { name } = requireById(records.projects, projectId, 'project');

@@ -6,41 +6,52 @@ import { createSharedFileUri } from '../sharing/sharedFiles';
 import type { TaskObserver } from '../tasks/progress';
 import { writeArchive, type ArchiveContents, type WrittenArchive } from './writeArchive';
 
-async function writeAndShare<Result>(
-  services: Services,
-  nameParts: Omit<FileNameParts, 'date'>,
-  mimeType: string,
-  writeFile: (uri: string) => Promise<Result>,
-): Promise<Result> {
-  const fileName = buildFileName({ ...nameParts, date: services.clock.now() });
-  const uri = createSharedFileUri(services, fileName);
-  const result = await writeFile(uri);
-  try {
-    await services.sharing.shareFile(uri, mimeType);
-  } catch (error) {
-    await services.fileSystem.removeFile(uri).catch(() => undefined);
-    throw new UserError('The share sheet did not open. Please try again.', { cause: error });
-  }
-  return result;
+export const ARCHIVE_MIME_TYPE = 'application/zip';
+
+export interface SharedArchive extends WrittenArchive {
+  uri: string;
+  fileName: string;
 }
 
 /** Resolves when the share sheet closes, whether or not the user sent the file anywhere. */
-export function shareArchive(
+export async function openShareSheet(
+  { sharing }: Services,
+  uri: string,
+  mimeType: string,
+): Promise<void> {
+  try {
+    await sharing.shareFile(uri, mimeType);
+  } catch (error) {
+    throw new UserError('The share sheet did not open. Please try again.', { cause: error });
+  }
+}
+
+export async function shareArchive(
   services: Services,
   nameParts: Pick<FileNameParts, 'name' | 'description'>,
   contents: ArchiveContents,
   observer?: TaskObserver,
-): Promise<WrittenArchive> {
-  return writeAndShare(services, { ...nameParts, extension: 'zip' }, 'application/zip', (uri) =>
-    writeArchive(services, uri, contents, observer),
-  );
+): Promise<SharedArchive> {
+  const fileName = buildFileName({ ...nameParts, date: services.clock.now(), extension: 'zip' });
+  const uri = createSharedFileUri(services, fileName);
+  const archive = await writeArchive(services, uri, contents, observer);
+  try {
+    await openShareSheet(services, uri, ARCHIVE_MIME_TYPE);
+  } catch (error) {
+    await services.fileSystem.removeFile(uri).catch(() => undefined);
+    throw error;
+  }
+  return { ...archive, uri, fileName };
 }
 
 /** Shares the dump of stored data that `writeFile` puts at the URI it is given. */
-export function shareRawData(
+export async function shareRawData(
   services: Services,
   writeFile: (uri: string) => Promise<void>,
 ): Promise<void> {
   const nameParts = { name: APP_NAME, description: 'stored data', extension: 'txt' };
-  return writeAndShare(services, nameParts, 'text/plain', writeFile);
+  const fileName = buildFileName({ ...nameParts, date: services.clock.now() });
+  const uri = createSharedFileUri(services, fileName);
+  await writeFile(uri);
+  await openShareSheet(services, uri, 'text/plain');
 }

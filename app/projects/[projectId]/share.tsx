@@ -1,0 +1,1 @@
+export { ShareProjectScreen as default } from '../../../components/backup/ShareProjectScreen';

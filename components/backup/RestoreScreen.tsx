@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+
+import { AppButton } from '../ui/AppButton';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { RestorePreviewScreen } from './RestorePreviewScreen';
+import { TaskFooter } from './TaskFooter';
+import { useArchiveSource } from './useArchiveSource';
+
+export function RestoreScreen() {
+  const { archive, task, pickArchive, closeArchive } = useArchiveSource();
+  if (archive) {
+    return (
+      <RestorePreviewScreen
+        archive={archive}
+        onCancel={closeArchive}
+        onRestored={() => router.dismissTo('/')}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={<ScreenHeader title="Restore" />}
+      footerVariant="plain"
+      footer={
+        <TaskFooter task={task} progressLabel="Reading the file…">
+          <AppButton icon="folder-open-outline" label="Choose a file" onPress={pickArchive} />
+          <AppButton
+            variant="text"
+            label="Use a snapshot instead"
+            onPress={() => router.push('/snapshots')}
+          />
+        </TaskFooter>
+      }
+    >
+      <EmptyState
+        icon="backup-restore"
+        title="Open a backup or a shared project"
+        message="Choose its .zip file. You will see what it holds before anything changes."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../contexts/ServicesContext';
+import type { Archive } from '../../services/backup/archive';
+import { openArchive } from '../../services/backup/openArchive';
+import { openSnapshot } from '../../services/backup/openSnapshot';
+import type { FileSystem } from '../../services/device/types';
+import { useTask } from './useTask';
+
+/** The picker's copy can be as large as all the media on the phone. */
+function removePickedFile(fileSystem: FileSystem, uri: string): Promise<void> {
+  return fileSystem.removeFile(uri).catch(() => undefined);
+}
+
+/** Opens a picked file or a snapshot, and holds it until `closeArchive` or the screen closes. */
+export function useArchiveSource() {
+  const { documentPicker, fileSystem } = useServices();
+  const task = useTask();
+  const [source, setSource] = useState<{ archive: Archive; pickedUri?: string } | null>(null);
+  const pickedUri = source?.pickedUri;
+
+  useEffect(() => {
+    if (!pickedUri) return undefined;
+    return () => void removePickedFile(fileSystem, pickedUri);
+  }, [fileSystem, pickedUri]);
+
+  function pickArchive(): void {
+    task.runTask(async (observer) => {
+      const file = await documentPicker.pickFile();
+      if (!file) return;
+      try {
+        const archive = await openArchive(fileSystem, file.uri, observer);
+        setSource({ archive, pickedUri: file.uri });
+      } catch (error) {
+        await removePickedFile(fileSystem, file.uri);
+        throw error;
+      }
+    });
+  }
+
+  function selectSnapshot(name: string): void {
+    task.runTask(async (observer) =>
+      setSource({ archive: await openSnapshot(fileSystem, name, observer) }),
+    );
+  }
+
+  const closeArchive = () => setSource(null);
+  return { archive: source?.archive, task, pickArchive, selectSnapshot, closeArchive };
+}

@@ -1,0 +1,33 @@
+import type { Project } from '../models/entities';
+import { isEmptyChangeSet } from '../records/changeSet';
+import { findById, type Records } from '../records/records';
+import type { Archive } from './archive';
+import { planRestore } from './planRestore';
+
+/** `add` makes a copy of a project that the phone already has. */
+export type RestoreChoice = 'add' | 'skip';
+
+/** By project ID, for every project of an archive. */
+export type RestoreChoices = Readonly<Record<string, RestoreChoice>>;
+
+/**
+ * A project that the phone lacks is added. One that it has is copied from a snapshot, unless the
+ * snapshot also has a deleted project, which is then what the user came for.
+ */
+export function getDefaultChoices(records: Records, archive: Archive): RestoreChoices {
+  const isNew = (project: Project) => !findById(records.projects, project.id);
+  const { projects } = archive.records;
+  const isCopyDefault = archive.source === 'snapshot' && !projects.some(isNew);
+  return Object.fromEntries(
+    projects.map((project) => [project.id, isNew(project) || isCopyDefault ? 'add' : 'skip']),
+  );
+}
+
+export function listChosenIds(choices: RestoreChoices, choice: RestoreChoice): string[] {
+  return Object.keys(choices).filter((projectId) => choices[projectId] === choice);
+}
+
+/** Whether the archive adds a drop type, template or empty group when every project is skipped. */
+export function hasNewGlobalRecords(records: Records, archive: Archive): boolean {
+  return !isEmptyChangeSet(planRestore(records, archive, new Set(), () => '').changeSet);
+}
