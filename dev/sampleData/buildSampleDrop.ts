@@ -6,7 +6,9 @@ export type SampleDropValues = Pick<Drop, 'projectId' | 'cableIds'> & Partial<Dr
 
 /** A readable ID: the drop whose first cable is `2A-015` in `northgate` is `northgate2A015`. */
 export function getSampleDropId(projectId: string, firstCableId: string): string {
-  return projectId + firstCableId.replace(/[^a-z0-9]/gi, '');
+  // Without a separator, `project1` with `11A-001` and `project11` with `1A-001` would collide.
+  const separator = /\d$/.test(projectId) ? 'Drop' : '';
+  return projectId + separator + firstCableId.replace(/[^a-z0-9]/gi, '');
 }
 
 /** `stagePositions` has the timeline position of each finished stage, in the order of `STAGES`. */

@@ -10,7 +10,7 @@ export async function openApp(page: Page, url: string): Promise<void> {
   await page.locator('#root', { hasText: /\S/ }).waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
-/** Waits for fonts, images and a pause in DOM changes. An endless animation ends at a timeout. */
+/** Waits for a pause in DOM changes, then for fonts and images. A spinner ends at a timeout. */
 export async function waitUntilIdle(page: Page): Promise<void> {
   await page.evaluate(
     async ([idlePeriodMs, timeoutMs]) => {
@@ -19,14 +19,16 @@ export async function waitUntilIdle(page: Page): Promise<void> {
       const observer = new MutationObserver(() => (changeTime = performance.now()));
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
       while (
-        performance.now() - startTime < timeoutMs &&
-        (performance.now() - changeTime < idlePeriodMs ||
-          document.fonts.status === 'loading' ||
-          Array.from(document.images).some((image) => !image.complete))
+        performance.now() - changeTime < idlePeriodMs &&
+        performance.now() - startTime < timeoutMs
       ) {
         await new Promise(requestAnimationFrame);
       }
       observer.disconnect();
+
+      await document.fonts.ready;
+      for (const image of document.images) image.loading = 'eager';
+      await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
     },
     [IDLE_PERIOD_MS, IDLE_TIMEOUT_MS] as const,
   );
