@@ -7,7 +7,7 @@ import type { ProgressReporter } from '../tasks/progress';
 export interface MediaFile {
   size: number;
   /** Reports `size` bytes in all. */
-  copyTo(targetUri: string, reportBytes: ProgressReporter): Promise<void>;
+  copyTo(targetUri: string, reportBytes: ProgressReporter): Promise<unknown>;
 }
 
 /** An opened backup, shared project or snapshot. Opening it has changed nothing on the phone. */

@@ -15,15 +15,24 @@ export async function withFileReader<Result>(
   }
 }
 
-/** Removes the partial file when `write` rejects. */
+/** Resolves to the size of the file. When it rejects, it has removed the partial file. */
 export async function withFileWriter(
   fileSystem: FileSystem,
   uri: string,
-  write: (writer: FileWriter) => Promise<void>,
-): Promise<void> {
+  write: (writer: Pick<FileWriter, 'write'>) => Promise<void>,
+): Promise<number> {
   try {
     const writer = await fileSystem.openWriter(uri);
-    await write(writer).finally(() => writer.close());
+    let byteCount = 0;
+    const writeBytes = (bytes: Uint8Array) => {
+      byteCount += bytes.length;
+      return writer.write(bytes);
+    };
+    await write({ write: writeBytes }).finally(() => writer.close());
+    // On a full disk, Android can write only a part without an error.
+    const size = await fileSystem.getFileSize(uri);
+    if (size !== byteCount) throw new Error(`Wrote ${size} of ${byteCount} bytes to ${uri}`);
+    return size;
   } catch (error) {
     await fileSystem.removeFile(uri).catch(() => undefined);
     throw error;

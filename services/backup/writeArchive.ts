@@ -81,7 +81,7 @@ export async function writeArchive(
   const totalBytes = mediaBytes + recordCount * PROGRESS_BYTES_PER_RECORD;
   const reportBytes = createProgressReporter(totalBytes, observer);
   try {
-    await withFileWriter(fileSystem, uri, async (writer) => {
+    const size = await withFileWriter(fileSystem, uri, async (writer) => {
       const zip = new ZipWriter(writer);
       await zip.addJson(MANIFEST_PATH, manifest);
       for (const [pageIndex, page] of pages.entries()) {
@@ -95,11 +95,8 @@ export async function writeArchive(
       }
       await zip.finish();
     });
+    return { size, missingMediaItems: mediaItems.filter(isOmitted) };
   } catch (error) {
     throw error instanceof CancelledError ? error : new SaveError(error);
   }
-  return {
-    size: (await fileSystem.getFileSize(uri)) ?? 0,
-    missingMediaItems: mediaItems.filter(isOmitted),
-  };
 }

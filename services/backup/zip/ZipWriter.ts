@@ -12,7 +12,7 @@ export class ZipWriter {
     this.pendingChunks.push(chunk);
   });
 
-  constructor(private readonly writer: FileWriter) {}
+  constructor(private readonly writer: Pick<FileWriter, 'write'>) {}
 
   async addJson(path: string, content: unknown): Promise<void> {
     const entry = new ZipDeflate(path, { level: 1 });

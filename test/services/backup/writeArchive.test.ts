@@ -138,6 +138,19 @@ test('a failed write leaves no file and records no backup', async () => {
   expect(selectBackupStatus(phone.store.getState()).lastBackupAt).toBeNull();
 });
 
+test('a file that the phone cut short without an error is not shared', async () => {
+  const { store, services } = await createPhone();
+  const openWriter = services.fileSystem.openWriter.bind(services.fileSystem);
+  services.fileSystem.openWriter = async (uri) => {
+    const writer = await openWriter(uri);
+    return { ...writer, write: (bytes) => writer.write(bytes.subarray(0, 100)) };
+  };
+
+  await expect(store.dispatch(createBackup())).rejects.toThrow(SAVE_FAILED_MESSAGE);
+
+  expect(services.sharing.sharedFiles).toEqual([]);
+});
+
 test('a share sheet that does not open records no backup', async () => {
   const { store, services } = await createPhone();
   services.sharing.rejectsShareFile = true;
