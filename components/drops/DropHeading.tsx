@@ -40,6 +40,9 @@ export function useDropHint(drop: Drop): string {
 /** The cable IDs, "Type · IDF · Location", badges and markers. It is not a control. */
 export function DropHeading({ drop }: { drop: Drop }) {
   const { description, isDuplicate, hasPhoto, completionLabel } = useDropDetails(drop);
+  // Beside another badge it would wrap, and the last stage tap would move the row's buttons.
+  const showsCompletion =
+    drop.completeOverride || (isComplete(drop) && !isDuplicate && !drop.attention);
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
@@ -48,7 +51,7 @@ export function DropHeading({ drop }: { drop: Drop }) {
         </AppText>
         {isDuplicate && <Badge tone="error" icon="content-duplicate" label="Duplicate" />}
         {drop.attention && <Badge tone="attention" icon="flag" label="Attention" />}
-        {isComplete(drop) && <Badge tone="success" icon="check-bold" label={completionLabel} />}
+        {showsCompletion && <Badge tone="success" icon="check-bold" label={completionLabel} />}
       </View>
       <View style={styles.descriptionLine}>
         <AppText variant="secondary" color="onSurfaceVariant" style={styles.description}>

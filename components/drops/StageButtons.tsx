@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { STAGES, type Stage } from '../../services/models/entities';
+import { STAGES, type Stage, type StageFlags } from '../../services/models/entities';
 import { STAGE_LABELS } from '../../services/models/labels';
 import { AppText } from '../ui/AppText';
 import { TONES } from '../ui/colors';
@@ -10,10 +10,15 @@ import { createThemedStyles, FONTS, RADIUS, TOUCH_TARGET_SIZE, useColors } from 
 import { Touchable } from '../ui/Touchable';
 import { STAGE_ICONS } from './stageIcons';
 
+const ICON_SIZE = 18;
+const BAR_HEIGHT = 6;
+
 interface StageButtonsProps {
   /** `mixed` is for a selection in which only some drops have the stage. */
   values: Record<Stage, boolean | 'mixed'>;
   onToggle: (stage: Stage) => void;
+  /** Replaces the toggle when a button is held. */
+  onLongPress?: () => void;
   /** Follows the stage in each label, to tell rows apart: "Tested, C-001". */
   subject?: string;
   /** Shows the stages that are on in green. */
@@ -24,6 +29,7 @@ interface StageButtonsProps {
 export function StageButtons({
   values,
   onToggle,
+  onLongPress,
   subject,
   isComplete,
   disabled,
@@ -45,6 +51,7 @@ export function StageButtons({
             label={subject ? `${STAGE_LABELS[stage]}, ${subject}` : STAGE_LABELS[stage]}
             aria-checked={value}
             disabled={disabled}
+            onLongPress={onLongPress}
             onPress={() => {
               haptics.playTap();
               onToggle(stage);
@@ -58,7 +65,7 @@ export function StageButtons({
               },
             ]}
           >
-            <Icon name={value ? markIcon : STAGE_ICONS[stage]} size={18} color={color} />
+            <Icon name={value ? markIcon : STAGE_ICONS[stage]} size={ICON_SIZE} color={color} />
             <AppText
               variant="label"
               color={color}
@@ -71,6 +78,33 @@ export function StageButtons({
           </Touchable>
         );
       })}
+    </View>
+  );
+}
+
+/** The stages as bars that cannot be pressed. It is as high as `StageButtons` at any text size. */
+export function StageBars({ values, isComplete }: { values: StageFlags; isComplete: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {STAGES.map((stage) => (
+        <View key={stage} style={[styles.button, styles.barColumn]}>
+          <View
+            style={[
+              styles.bar,
+              values[stage] && (isComplete ? styles.completeBar : styles.filledBar),
+            ]}
+          />
+          <AppText
+            variant="label"
+            color={values[stage] ? 'onSurface' : 'onSurfaceVariant'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {STAGE_LABELS[stage]}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -90,5 +124,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outlineVariant,
   },
   mixedButton: { borderColor: colors.primary, borderStyle: 'dashed' },
+  barColumn: { borderColor: 'transparent' },
+  bar: {
+    alignSelf: 'stretch',
+    height: BAR_HEIGHT,
+    marginVertical: (ICON_SIZE - BAR_HEIGHT) / 2,
+    borderRadius: BAR_HEIGHT / 2,
+    backgroundColor: colors.outlineVariant,
+  },
+  filledBar: { backgroundColor: colors.primary },
+  completeBar: { backgroundColor: colors.success },
   checkedLabel: { fontFamily: FONTS.semiBold },
 }));

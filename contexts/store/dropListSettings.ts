@@ -1,9 +1,14 @@
-import { NO_FILTERS, type DropFilters } from '../../services/drops/filters';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { DropQuery } from '../../services/drops/dropList';
+import type { DropSort } from '../../services/drops/dropOrder';
+import { NO_FILTERS, removeDeletedIds, type DropFilters } from '../../services/drops/filters';
 import { defineProjectPreference } from '../../services/storage/preferences';
 import { preferenceChanged } from './actions';
 import type { AppThunk } from './createStore';
 import { selectPreference, setPreference } from './preferences';
 import type { RootState } from './reducers';
+import { selectDropTypes, selectIdfs } from './selectors';
 
 const getFiltersPreference = (projectId: string) =>
   defineProjectPreference(projectId, 'dropFilters', NO_FILTERS);
@@ -11,8 +16,32 @@ const getFiltersPreference = (projectId: string) =>
 const getSearchPreference = (projectId: string) =>
   defineProjectPreference(projectId, 'dropSearch', '');
 
-export const selectSearchText = (state: RootState, projectId: string) =>
-  selectPreference(state, getSearchPreference(projectId));
+const getSortPreference = (projectId: string) =>
+  defineProjectPreference<DropSort>(projectId, 'dropSort', 'cableId');
+
+const selectFilters = createSelector(
+  [
+    (state: RootState, projectId: string) =>
+      selectPreference(state, getFiltersPreference(projectId)),
+    selectIdfs,
+    selectDropTypes,
+  ],
+  removeDeletedIds,
+);
+
+export const selectDropQuery = createSelector(
+  [
+    (state: RootState, projectId: string) =>
+      selectPreference(state, getSearchPreference(projectId)),
+    selectFilters,
+    (state: RootState, projectId: string) => selectPreference(state, getSortPreference(projectId)),
+  ],
+  (searchText, filters, sort): DropQuery => ({ searchText, filters, sort }),
+);
+
+export function setDropSort(projectId: string, sort: DropSort): AppThunk {
+  return setPreference(getSortPreference(projectId), sort);
+}
 
 /** Not written to storage: a search lasts until the app closes. */
 export function setSearchText(projectId: string, searchText: string) {

@@ -1,22 +1,39 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { getDropStructure } from '../../services/drops/dropStructure';
-import { findDuplicateDropIds } from '../../services/drops/duplicates';
+import {
+  createStableQuery,
+  queryDrops,
+  type DropQuery,
+  type DropSource,
+} from '../../services/drops/dropList';
+import { getDuplicateIds } from '../../services/drops/duplicates';
 import type { Drop, MediaItem } from '../../services/models/entities';
 import { NO_IDF_LABEL, NO_TYPE_LABEL } from '../../services/models/labels';
 import { getChangedProjectIds } from '../../services/records/changeSet';
 import { findById } from '../../services/records/records';
 import type { RootState } from './reducers';
-import { selectDrops, selectIdfs, selectMediaItems } from './selectors';
+import { selectDrops, selectDropTypes, selectIdfs, selectMediaItems } from './selectors';
 
-const getDuplicateIds = weakMapMemoize(findDuplicateDropIds);
 const getUndoProjectIds = weakMapMemoize(getChangedProjectIds);
 const getLinkedDropIds = weakMapMemoize(
   (mediaItems: readonly MediaItem[]) => new Set(mediaItems.flatMap((item) => item.dropIds)),
 );
 
+export const selectDropSource = createSelector(
+  [selectDrops, selectIdfs, selectDropTypes],
+  (drops, idfs, dropTypes): DropSource => ({ drops, idfs, dropTypes }),
+);
+
+/** With `keepsRows`, a drop that the selector has returned keeps its position when it changes. */
+export function createDropRowsSelector(projectId: string, query: DropQuery, keepsRows: boolean) {
+  const getRows = lruMemoize(
+    keepsRows ? createStableQuery(query) : (source: DropSource) => queryDrops(source, query),
+  );
+  return (state: RootState) => getRows(selectDropSource(state, projectId));
+}
+
 export const selectDuplicateIds = (state: RootState, projectId: string) =>
-  getDuplicateIds(getDropStructure(selectDrops(state, projectId)));
+  getDuplicateIds(selectDrops(state, projectId));
 
 export const selectIsDuplicate = (state: RootState, drop: Drop) =>
   selectDuplicateIds(state, drop.projectId).has(drop.id);

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Drop } from '../models/entities';
+import { formatCount } from '../text/format';
 import { getNaturalSortKey, sortByKey } from '../text/naturalOrder';
 
 const LAST_DIGIT_RUN = /\d+(?=\D*$)/;
@@ -19,6 +20,14 @@ export function formatCableIds(cableIds: readonly string[]): string {
   const isRange =
     cableIds.length >= 3 && cableIds.every((id, index) => id === incrementCableId(firstId, index));
   return isRange ? `${firstId} – ${cableIds[cableIds.length - 1]}` : cableIds.join(' · ');
+}
+
+/** Names one drop by its cable IDs, and any other number by the count. */
+export function describeDrops(drops: readonly Drop[]): string {
+  const [firstDrop, secondDrop] = drops;
+  return firstDrop && !secondDrop
+    ? formatCableIds(firstDrop.cableIds)
+    : formatCount(drops.length, 'drop');
 }
 
 /** Cached on the array, which an edit of any other field of the drop keeps. */

@@ -1,5 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { Drop, DropValues } from '../models/entities';
 import { normalizeName } from '../text/names';
+import { getDropStructure } from './dropStructure';
 
 /** The fields that the duplicate rule reads. */
 export type DropIdentity = Pick<DropValues, 'cableIds' | 'idfId' | 'dropTypeId'>;
@@ -39,8 +42,19 @@ export function findDuplicateDropIds(drops: readonly Drop[]): Set<string> {
   return duplicateIds;
 }
 
+const findCachedDuplicateIds = weakMapMemoize(findDuplicateDropIds);
+
+/** `findDuplicateDropIds`, cached across changes that cannot affect the result. */
+export function getDuplicateIds(drops: readonly Drop[]): ReadonlySet<string> {
+  return findCachedDuplicateIds(getDropStructure(drops));
+}
+
 /** The IDF or the type that drops move to. */
 export type MoveTarget = Pick<Drop, 'idfId'> | Pick<Drop, 'dropTypeId'>;
+
+export function isAtTarget(drop: Drop, target: MoveTarget): boolean {
+  return 'idfId' in target ? drop.idfId === target.idfId : drop.dropTypeId === target.dropTypeId;
+}
 
 /**
  * Returns those of `movedDrops` that would newly conflict at `target`, with a drop that is already
@@ -53,8 +67,8 @@ export function findMoveConflicts(
 ): Drop[] {
   const usedKeys = new Set(indexByConflictKey(projectDrops).keys());
   return movedDrops.filter((drop) => {
+    if (isAtTarget(drop, target)) return false;
     const movedDrop = { ...drop, ...target };
-    if (movedDrop.idfId === drop.idfId && movedDrop.dropTypeId === drop.dropTypeId) return false;
     const keys = drop.cableIds.map((cableId) => getConflictKey(movedDrop, cableId));
     if (keys.some((key) => usedKeys.has(key))) return true;
     for (const key of keys) usedKeys.add(key);

@@ -1,4 +1,5 @@
-import type { Drop, Stage } from '../models/entities';
+import type { Drop, DropType, Idf, Stage } from '../models/entities';
+import { findById } from '../records/records';
 import { isComplete } from './completion';
 
 /** In the order of the list's chips. */
@@ -46,6 +47,19 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
 export function toggleStatus(filters: DropFilters, status: DropStatus): DropFilters {
   const statuses = toggleItem(filters.statuses, status);
   return { ...filters, statuses: statuses.filter((other) => other !== OPPOSITE_STATUSES[status]) };
+}
+
+/** Returns `filters` itself when every IDF and type in it exists. */
+export function removeDeletedIds(
+  filters: DropFilters,
+  idfs: readonly Idf[],
+  dropTypes: readonly DropType[],
+): DropFilters {
+  const idfIds = filters.idfIds.filter((id) => id === null || findById(idfs, id));
+  const dropTypeIds = filters.dropTypeIds.filter((id) => id === null || findById(dropTypes, id));
+  const isUnchanged =
+    idfIds.length === filters.idfIds.length && dropTypeIds.length === filters.dropTypeIds.length;
+  return isUnchanged ? filters : { ...filters, idfIds, dropTypeIds };
 }
 
 export function needsStage(drop: Drop, stage: Stage): boolean {

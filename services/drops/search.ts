@@ -2,17 +2,21 @@ import type { Drop, DropType } from '../models/entities';
 import { normalizeName } from '../text/names';
 import type { DropPredicate } from './filters';
 
-const labelTexts = new WeakMap<Drop, string>();
-
-/** The line breaks keep a match from spanning two fields. */
-function getLabelText(drop: Drop): string {
-  let text = labelTexts.get(drop);
-  if (text === undefined) {
-    text = `${drop.cableIds.join('\n')}\n${drop.location}`.toLowerCase();
-    labelTexts.set(drop, text);
-  }
-  return text;
+function cacheLowerCaseText(getText: (drop: Drop) => string): (drop: Drop) => string {
+  const texts = new WeakMap<Drop, string>();
+  return (drop) => {
+    let text = texts.get(drop);
+    if (text === undefined) {
+      text = getText(drop).toLowerCase();
+      texts.set(drop, text);
+    }
+    return text;
+  };
 }
+
+// The line breaks keep a match from spanning two fields.
+const getLabelText = cacheLowerCaseText((drop) => `${drop.cableIds.join('\n')}\n${drop.location}`);
+const getNotesText = cacheLowerCaseText((drop) => drop.notes);
 
 /** Keeps the order of `drops`. A blank `searchText` finds none. */
 export function findDropsByIdOrLocation(drops: readonly Drop[], searchText: string): Drop[] {
@@ -33,5 +37,5 @@ export function createSearchPredicate(
   return (drop) =>
     getLabelText(drop).includes(term) ||
     matchingTypeIds.has(drop.dropTypeId) ||
-    (drop.notes !== '' && drop.notes.toLowerCase().includes(term));
+    (drop.notes !== '' && getNotesText(drop).includes(term));
 }

@@ -1,0 +1,1 @@
+export { DropListScreen as default } from '../../../../components/dropList/DropListScreen';

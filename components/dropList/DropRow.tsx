@@ -1,0 +1,123 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { toggleStage } from '../../contexts/store/dropThunks';
+import { useAppDispatch } from '../../contexts/store/hooks';
+import { formatCableIds } from '../../services/drops/cableIds';
+import { isComplete } from '../../services/drops/completion';
+import type { SelectionAction } from '../../services/drops/selection';
+import type { Drop } from '../../services/models/entities';
+import { DropHeading, useDropHint } from '../drops/DropHeading';
+import { StageBars, StageButtons } from '../drops/StageButtons';
+import { ChoiceMark } from '../ui/ChoiceRow';
+import { createThemedStyles, SPACING } from '../ui/theme';
+import { showErrorToast } from '../ui/toast';
+import { Touchable } from '../ui/Touchable';
+import { AttentionSwipe } from './AttentionSwipe';
+
+/** Each function must keep its identity, or every row renders again on each change. */
+export interface DropRowHandlers {
+  onOpen: (dropId: string) => void;
+  onSetAttention: (drops: readonly Drop[], isOn: boolean) => void;
+  onChangeSelection: (action: SelectionAction) => void;
+}
+
+interface DropRowProps extends DropRowHandlers {
+  drop: Drop;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  isReadOnly: boolean;
+}
+
+/** It has the same height in selection mode, so that the list stays still when that starts. */
+export const DropRow = memo(function DropRow({
+  drop,
+  isSelected,
+  isReadOnly,
+  onOpen,
+  onSetAttention,
+  onChangeSelection,
+}: DropRowProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const hint = useDropHint(drop);
+  const label = formatCableIds(drop.cableIds);
+  const isSelecting = isSelected !== undefined;
+
+  function toggleAttention() {
+    haptics.playTap();
+    onSetAttention([drop], !drop.attention);
+  }
+
+  function extendSelection() {
+    haptics.playTap();
+    onChangeSelection({ type: 'extend', dropId: drop.id });
+  }
+
+  const accessibilityActions = [
+    { name: 'attention', label: drop.attention ? 'Clear attention' : 'Flag for attention' },
+    { name: 'select', label: isSelecting ? 'Select up to here' : 'Select' },
+  ];
+
+  return (
+    <AttentionSwipe drop={drop} enabled={!isReadOnly && !isSelecting} onSwipe={toggleAttention}>
+      <View style={[styles.row, isSelected && styles.selectedRow]}>
+        <Touchable
+          role={isSelecting ? 'checkbox' : 'button'}
+          label={label}
+          aria-checked={isSelected}
+          accessibilityHint={hint}
+          accessibilityActions={isReadOnly ? [] : accessibilityActions}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'attention' ? toggleAttention() : extendSelection()
+          }
+          onPress={() =>
+            isSelecting ? onChangeSelection({ type: 'toggle', dropId: drop.id }) : onOpen(drop.id)
+          }
+          onLongPress={isReadOnly ? undefined : extendSelection}
+        >
+          <View style={styles.heading}>
+            <DropHeading drop={drop} />
+          </View>
+          {isSelecting && (
+            <View style={[styles.stages, styles.selectionLine]}>
+              <ChoiceMark role="checkbox" checked={isSelected} />
+              <View style={styles.bars}>
+                <StageBars values={drop} isComplete={isComplete(drop)} />
+              </View>
+            </View>
+          )}
+        </Touchable>
+        {!isSelecting && (
+          <View style={styles.stages}>
+            <StageButtons
+              values={drop}
+              subject={label}
+              isComplete={isComplete(drop)}
+              disabled={isReadOnly}
+              onToggle={(stage) =>
+                void dispatch(toggleStage(drop.projectId, drop.id, stage)).catch(showErrorToast)
+              }
+              onLongPress={extendSelection}
+            />
+          </View>
+        )}
+      </View>
+    </AttentionSwipe>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  selectedRow: { backgroundColor: colors.surfaceVariant },
+  heading: { paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.sm },
+  stages: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  selectionLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bars: { flex: 1 },
+}));

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useProject } from '../../contexts/ProjectContext';
+import { selectDropQuery, setSearchText } from '../../contexts/store/dropListSettings';
+import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
+import { AppButton } from '../ui/AppButton';
+import { SearchField } from '../ui/SearchField';
+import { SPACING } from '../ui/theme';
+
+export function DropSearchBar({ canAdd, onAdd }: { canAdd: boolean; onAdd: () => void }) {
+  const dispatch = useAppDispatch();
+  const { id: projectId } = useProject();
+  const searchText = useAppSelector((state) => selectDropQuery(state, projectId).searchText);
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        label="Search drops"
+        placeholder="ID, room, type or note"
+        value={searchText}
+        onChangeText={(text) => dispatch(setSearchText(projectId, text))}
+        style={styles.field}
+      />
+      <AppButton compact icon="plus" label="Add" disabled={!canAdd} onPress={onAdd} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  field: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useProject } from '../../contexts/ProjectContext';
+import { resetDropFilters } from '../../contexts/store/dropListSettings';
+import { useAppDispatch } from '../../contexts/store/hooks';
+import { AppButton } from '../ui/AppButton';
+import { EmptyState } from '../ui/EmptyState';
+
+interface EmptyDropListProps {
+  hasDrops: boolean;
+  onAdd: () => void;
+}
+
+export function EmptyDropList({ hasDrops, onAdd }: EmptyDropListProps) {
+  const dispatch = useAppDispatch();
+  const { id: projectId, archived } = useProject();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {hasDrops ? (
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="No drop fits this search and these filters."
+        >
+          <AppButton
+            variant="outlined"
+            label="Clear filters"
+            onPress={() => void dispatch(resetDropFilters(projectId))}
+          />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="cable-data"
+          title="No drops yet"
+          message="Add one, number a whole range at once, or import the pull sheet."
+        >
+          <AppButton icon="plus" label="Add drops" disabled={archived} onPress={onAdd} />
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useProject } from '../../contexts/ProjectContext';
+import { setDropFlag } from '../../contexts/store/dropThunks';
+import { useAppDispatch } from '../../contexts/store/hooks';
+import { collectIds, summarizeFlag, type DropFlag } from '../../services/drops/selection';
+import type { Drop } from '../../services/models/entities';
+import { formatCount } from '../../services/text/format';
+import { StageButtons } from '../drops/StageButtons';
+import { AppText } from '../ui/AppText';
+import type { ColorName } from '../ui/colors';
+import { Icon, type IconName } from '../ui/Icon';
+import { createThemedStyles, DISABLED_OPACITY, RADIUS, SPACING } from '../ui/theme';
+import { showErrorToast } from '../ui/toast';
+import { Touchable } from '../ui/Touchable';
+import { DeleteDropsDialog } from './DeleteDropsDialog';
+import { MoveDropsFlow, type MoveStep } from './MoveDropsFlow';
+
+interface SelectionBarProps {
+  drops: readonly Drop[];
+  onSetAttention: (drops: readonly Drop[], isOn: boolean) => void;
+  onDeleted: () => void;
+}
+
+/** A tap sets a flag on every selected drop, or clears it when all of them have it. */
+export function SelectionBar({ drops, onSetAttention, onDeleted }: SelectionBarProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { id: projectId } = useProject();
+  const { bottom } = useSafeAreaInsets();
+  const [moveStep, setMoveStep] = useState<MoveStep | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const disabled = drops.length === 0;
+  const subject = formatCount(drops.length, 'drop');
+  const values: Record<DropFlag, boolean | 'mixed'> = {
+    roughPulled: summarizeFlag(drops, 'roughPulled'),
+    terminated: summarizeFlag(drops, 'terminated'),
+    tested: summarizeFlag(drops, 'tested'),
+    patched: summarizeFlag(drops, 'patched'),
+    attention: summarizeFlag(drops, 'attention'),
+    completeOverride: summarizeFlag(drops, 'completeOverride'),
+  };
+
+  function toggleFlag(flag: DropFlag) {
+    const isOn = values[flag] !== true;
+    dispatch(setDropFlag(projectId, collectIds(drops), flag, isOn)).catch(showErrorToast);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom + SPACING.xs }]}>
+      <AppText variant="captionStrong" color="onSurfaceVariant" style={styles.title}>
+        {disabled ? 'Tap the drops to mark' : `Mark ${subject}`}
+      </AppText>
+      <StageButtons values={values} subject={subject} disabled={disabled} onToggle={toggleFlag} />
+      <View style={styles.actions}>
+        <BarAction
+          role="checkbox"
+          label="Attention"
+          aria-checked={values.attention}
+          icon={values.attention === true ? 'flag' : 'flag-outline'}
+          color={values.attention ? 'attention' : 'onSurface'}
+          disabled={disabled}
+          onPress={() => onSetAttention(drops, values.attention !== true)}
+        />
+        <BarAction
+          role="checkbox"
+          label="Complete"
+          aria-checked={values.completeOverride}
+          icon={values.completeOverride === true ? 'check-circle' : 'check-circle-outline'}
+          color={values.completeOverride ? 'success' : 'onSurface'}
+          disabled={disabled}
+          onPress={() => toggleFlag('completeOverride')}
+        />
+        <BarAction
+          label="Move"
+          icon="swap-horizontal"
+          disabled={disabled}
+          onPress={() => setMoveStep('menu')}
+        />
+        <BarAction
+          label="Delete"
+          icon="trash-can-outline"
+          disabled={disabled}
+          onPress={() => setIsDeleting(true)}
+        />
+      </View>
+      <MoveDropsFlow drops={drops} step={moveStep} onChangeStep={setMoveStep} />
+      {isDeleting && (
+        <DeleteDropsDialog
+          drops={drops}
+          onDeleted={onDeleted}
+          onDismiss={() => setIsDeleting(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface BarActionProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  label: string;
+  icon: IconName;
+  color?: ColorName;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function BarAction({ icon, color = 'onSurface', ...props }: BarActionProps) {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} style={[styles.action, props.disabled && styles.disabled]}>
+      <Icon name={icon} color={color} />
+      <AppText variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {props.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  title: { marginTop: SPACING.md, marginBottom: SPACING.sm },
+  actions: { flexDirection: 'row', gap: 6, marginTop: SPACING.xs },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

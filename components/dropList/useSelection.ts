@@ -1,0 +1,42 @@
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useLayoutEffect, useMemo, useReducer } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import {
+  reduceSelection,
+  type Selection,
+  type SelectionAction,
+} from '../../services/drops/selection';
+import type { Drop } from '../../services/models/entities';
+
+/** While it is active, selection mode replaces the tab bar and takes Android's back button. */
+export function useSelection(rows: readonly Drop[]) {
+  const navigation = useNavigation();
+  const [selection, changeSelection] = useReducer(
+    (current: Selection | null, action: SelectionAction) => reduceSelection(current, action, rows),
+    null,
+  );
+  const isSelecting = selection !== null;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: isSelecting ? { display: 'none' } : undefined });
+  }, [navigation, isSelecting]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        changeSelection({ type: 'exit' });
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+
+  // No action applies to a selected drop that the search or a filter hides.
+  const selectedDrops = useMemo(
+    () => selection && rows.filter((row) => selection.dropIds.has(row.id)),
+    [rows, selection],
+  );
+  return { selectedIds: selection?.dropIds ?? null, selectedDrops, changeSelection };
+}
