@@ -96,7 +96,7 @@ export class RecordRepository {
 
   /** Commits `records` over storage that failed to load. The caller sets the old data aside. */
   async replaceUnreadableRecords(records: Records): Promise<void> {
-    if (this.isLoaded) throw new Error('replaceUnreadableRecords requires a failed loadRecords');
+    if (this.manifestKey) throw new Error(`Cannot replace the loaded ${this.manifestKey}`);
     await this.listRecordKeys();
     this.collections = new Map();
     await this.commit(records);
