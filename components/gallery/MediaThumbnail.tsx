@@ -9,7 +9,7 @@ import type { MediaItem } from '../../services/models/entities';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { createThemedStyles, RADIUS, SPACING } from '../ui/theme';
-import { PLAN_PAPER_COLOR } from './planColors';
+import { PLAN_COLORS } from './planColors';
 
 interface MediaThumbnailProps {
   item: MediaItem;
@@ -59,5 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surfaceVariant,
   },
-  paper: { backgroundColor: PLAN_PAPER_COLOR },
+  paper: { backgroundColor: PLAN_COLORS.surface },
 }));

@@ -2,15 +2,18 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { MEDIA_KIND_LABELS } from '../../services/media/mediaKinds';
+import { getMediaTitle } from '../../services/media/mediaKinds';
 import type { MediaItem } from '../../services/models/entities';
-import { formatDayAndTime } from '../../services/text/dates';
+import { formatDay } from '../../services/text/dates';
 import { AppText } from '../ui/AppText';
 import { RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { MediaThumbnail } from './MediaThumbnail';
 
-interface MediaTileProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface MediaTileProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'accessibilityHint'
+> {
   item: MediaItem;
   /** The second line. Defaults to when the item was added. */
   detail?: string;
@@ -19,16 +22,17 @@ interface MediaTileProps extends Pick<AccessibilityProps, 'role' | 'aria-checked
 
 /** `children` lie over the thumbnail. */
 export function MediaTile({ item, detail, children, ...props }: PropsWithChildren<MediaTileProps>) {
-  const addedTime = formatDayAndTime(item.createdAt, useServices().clock.now());
-  const title = item.caption || MEDIA_KIND_LABELS[item.kind];
+  const addedDay = formatDay(item.createdAt, useServices().clock.now());
+  const subtitle = detail ?? `Added ${addedDay}`;
+  const title = getMediaTitle(item);
   return (
-    <Touchable {...props} label={`${title}, ${detail ?? addedTime}`} style={styles.tile}>
+    <Touchable {...props} label={`${title}, ${subtitle}`} style={styles.tile}>
       <MediaThumbnail item={item} style={styles.thumbnail} />
       <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
         {title}
       </AppText>
       <AppText variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
-        {detail ?? addedTime}
+        {subtitle}
       </AppText>
       {children}
     </Touchable>

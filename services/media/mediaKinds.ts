@@ -6,6 +6,8 @@ export const MEDIA_KIND_LABELS: Record<MediaKind, string> = {
   photo: 'Photo',
 };
 
+export const MEDIA_KIND_ORDER: readonly MediaKind[] = ['floorplan', 'blueprint', 'photo'];
+
 /** Floor plans and blueprints keep their original file and can hold pins. */
 export function isPlanKind(kind: MediaKind): boolean {
   return kind !== 'photo';

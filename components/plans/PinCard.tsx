@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useProject } from '../../contexts/ProjectContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { toggleStage } from '../../contexts/store/dropThunks';
+import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
+import { selectLinkedPhotos } from '../../contexts/store/mediaSelectors';
+import { removePin } from '../../contexts/store/pinThunks';
+import { formatCableIds } from '../../services/drops/cableIds';
+import { isComplete } from '../../services/drops/completion';
+import type { Drop } from '../../services/models/entities';
+import { formatDayAndTime } from '../../services/text/dates';
+import { formatCount } from '../../services/text/format';
+import { DropHeading } from '../drops/DropHeading';
+import { StageButtons } from '../drops/StageButtons';
+import { UndoLine } from '../drops/UndoLine';
+import type { useMediaImport } from '../gallery/useMediaImport';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
+import { TaskProgress } from '../ui/TaskProgress';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../ui/theme';
+import { showErrorToast } from '../ui/toast';
+import { ViewerPanel } from '../viewer/ViewerPanel';
+
+interface PinCardProps {
+  drop: Drop;
+  /** Belongs to the plan, so that a photo is still saved when another pin is selected. */
+  mediaImport: ReturnType<typeof useMediaImport>;
+  onMove: () => void;
+}
+
+export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const { id: projectId, archived } = useProject();
+  const photos = useAppSelector((state) => selectLinkedPhotos(state, projectId, drop.id));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const cableLabel = formatCableIds(drop.cableIds);
+
+  const menuItems: MenuItem[] = [
+    { icon: 'cursor-move', title: 'Move pin', disabled: archived, onPress: onMove },
+    {
+      icon: 'map-marker-remove-outline',
+      title: 'Remove pin',
+      description: 'The drop stays in the project',
+      destructive: true,
+      disabled: archived,
+      onPress: () => void dispatch(removePin(projectId, drop.id)).catch(showErrorToast),
+    },
+  ];
+  const latestPhoto = photos[photos.length - 1];
+  if (latestPhoto) {
+    menuItems.unshift({
+      icon: 'image-multiple-outline',
+      title: `View ${formatCount(photos.length, 'photo')}`,
+      onPress: () =>
+        router.push(`/projects/${projectId}/media/${latestPhoto.id}?dropId=${drop.id}`),
+    });
+  }
+
+  return (
+    <ViewerPanel overlapsImage>
+      <View style={styles.heading}>
+        <DropHeading drop={drop} />
+        <IconButton
+          icon="camera-outline"
+          label={`Take photo of ${cableLabel}`}
+          disabled={archived}
+          onPress={() => mediaImport.takePhoto({ dropIds: [drop.id] })}
+        />
+        <IconButton
+          icon={archived ? 'eye-outline' : 'pencil-outline'}
+          label={`${archived ? 'View' : 'Edit'} ${cableLabel}`}
+          onPress={() => router.push(`/projects/${projectId}/drop/${drop.id}`)}
+        />
+      </View>
+      <View style={styles.stages}>
+        <StageButtons
+          values={drop}
+          subject={cableLabel}
+          isComplete={isComplete(drop)}
+          disabled={archived}
+          onToggle={(stage) =>
+            void dispatch(toggleStage(projectId, drop.id, stage)).catch(showErrorToast)
+          }
+        />
+      </View>
+      <View style={styles.statusRow}>
+        <UndoLine style={styles.status}>
+          {mediaImport.progress ? (
+            <View style={styles.status}>
+              <TaskProgress {...mediaImport.progress} />
+            </View>
+          ) : (
+            <AppText
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.status}
+            >
+              {drop.notes || `Updated ${formatDayAndTime(drop.updatedAt, clock.now())}`}
+            </AppText>
+          )}
+        </UndoLine>
+        <IconButton icon="dots-horizontal" label="Pin menu" onPress={() => setIsMenuOpen(true)} />
+      </View>
+      {isMenuOpen && (
+        <MenuSheet title={cableLabel} items={menuItems} onDismiss={() => setIsMenuOpen(false)} />
+      )}
+    </ViewerPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  stages: { paddingHorizontal: SPACING.lg },
+  statusRow: { flexDirection: 'row', paddingRight: SPACING.xs },
+  status: { flex: 1 },
+});

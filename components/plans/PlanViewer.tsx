@@ -1,0 +1,149 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
+import { selectPinnedDrops } from '../../contexts/store/mediaSelectors';
+import { movePin, placeNextPin } from '../../contexts/store/pinThunks';
+import { createPinQueue, type PinQueue } from '../../services/media/pinQueue';
+import { findNearestPin, isOnImage } from '../../services/media/pins';
+import { centerOn, type Point, type Size } from '../../services/media/zoom';
+import type { MediaItem } from '../../services/models/entities';
+import { findById } from '../../services/records/records';
+import { useMediaImport } from '../gallery/useMediaImport';
+import { AppButton } from '../ui/AppButton';
+import { showErrorToast } from '../ui/toast';
+import type { MediaActions } from '../viewer/useMediaActions';
+import type { Pager } from '../viewer/usePager';
+import { ViewerFrame } from '../viewer/ViewerFrame';
+import { ZoomCanvas } from '../viewer/ZoomCanvas';
+import { PinCard } from './PinCard';
+import { PinLayer } from './PinLayer';
+import { PinPrompt } from './PinPrompt';
+import { PlacementPanel } from './PlacementPanel';
+import { PlacementHeader, PlanHeader } from './PlanHeader';
+import { PlanSummary } from './PlanSummary';
+import { usePlanZoom } from './usePlanZoom';
+
+/** It decides what a tap on the plan does. */
+type PlanMode =
+  | { name: 'select'; dropId?: string }
+  | { name: 'move'; dropId: string }
+  | { name: 'place'; queue: PinQueue };
+
+interface PlanViewerProps {
+  plan: MediaItem;
+  /** Its pin starts selected and centered. */
+  initialDropId?: string;
+  pager: Pager;
+  actions: MediaActions;
+}
+
+export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerProps) {
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const mediaImport = useMediaImport();
+  const pinnedDrops = useAppSelector((state) => selectPinnedDrops(state, plan));
+  const [mode, setMode] = useState<PlanMode>({ name: 'select', dropId: initialDropId });
+  const selectedId = mode.name === 'place' ? undefined : mode.dropId;
+  const selectedDrop = findById(pinnedDrops, selectedId ?? null);
+  const zoom = usePlanZoom(plan, selectedDrop?.pin);
+  const isPlacing = mode.name !== 'select';
+
+  const selectPin = useCallback((dropId?: string) => setMode({ name: 'select', dropId }), []);
+  const startPlacing = () => setMode({ name: 'place', queue: createPinQueue(pinnedDrops) });
+  const stopPlacing = () => selectPin(selectedId);
+
+  // Android's back button leaves the mode before it leaves the plan.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPlacing) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        selectPin(selectedId);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isPlacing, selectPin, selectedId]),
+  );
+
+  function showPin(dropId: string) {
+    const drop = findById(pinnedDrops, dropId);
+    if (drop) zoom.animateTo(centerOn(drop.pin, zoom.getState()));
+    selectPin(dropId);
+  }
+
+  function handleTap(imagePoint: Point, displayedSize: Size) {
+    if (mode.name === 'select') {
+      selectPin(findNearestPin(pinnedDrops, imagePoint, displayedSize)?.id);
+      return;
+    }
+    if (!isOnImage(imagePoint)) return;
+    haptics.playTap();
+    const change =
+      mode.name === 'place'
+        ? dispatch(placeNextPin(plan, mode.queue, imagePoint))
+        : dispatch(movePin(plan, mode.dropId, imagePoint)).then(stopPlacing);
+    change.catch(showErrorToast);
+  }
+
+  function renderPanel() {
+    if (mode.name === 'place') {
+      const changeQueue = (queue: PinQueue) => setMode({ name: 'place', queue });
+      return <PlacementPanel queue={mode.queue} onQueueChange={changeQueue} onDone={stopPlacing} />;
+    }
+    if (!selectedDrop) {
+      return (
+        <PlanSummary
+          pinnedDrops={pinnedDrops}
+          pager={pager}
+          onPlacePins={startPlacing}
+          onShowPin={showPin}
+        />
+      );
+    }
+    if (mode.name === 'move') {
+      return (
+        <PinPrompt drop={selectedDrop} hint="Tap the plan where this pin belongs.">
+          <AppButton
+            compact
+            variant="outlined"
+            label="Cancel"
+            style={styles.cancel}
+            onPress={stopPlacing}
+          />
+        </PinPrompt>
+      );
+    }
+    const startMoving = () => setMode({ name: 'move', dropId: selectedDrop.id });
+    return <PinCard drop={selectedDrop} mediaImport={mediaImport} onMove={startMoving} />;
+  }
+
+  const header = isPlacing ? (
+    <PlacementHeader
+      plan={plan}
+      queue={mode.name === 'place' ? mode.queue : undefined}
+      zoom={zoom}
+      onClose={stopPlacing}
+    />
+  ) : (
+    <PlanHeader
+      plan={plan}
+      pinCount={pinnedDrops.length}
+      onPlacePins={selectedDrop && startPlacing}
+      onOpenMenu={() => actions.openOverlay('menu')}
+    />
+  );
+
+  return (
+    <ViewerFrame header={header}>
+      <ZoomCanvas item={plan} zoom={zoom} onTap={handleTap} isDoubleTapDisabled={isPlacing}>
+        <PinLayer drops={pinnedDrops} selectedId={selectedId} zoom={zoom} onActivate={selectPin} />
+      </ZoomCanvas>
+      {renderPanel()}
+      {mediaImport.overlay}
+    </ViewerFrame>
+  );
+}
+
+const styles = StyleSheet.create({ cancel: { flex: 1 } });

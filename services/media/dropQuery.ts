@@ -1,0 +1,20 @@
+import { createSearchPredicate } from '../drops/search';
+import type { Drop, DropType } from '../models/entities';
+
+/** The filter of the drop picker. */
+export interface DropQuery {
+  /** Null is "No IDF". Without it, every IDF matches. */
+  idfId?: string | null;
+  searchText: string;
+}
+
+export function filterDrops(
+  drops: readonly Drop[],
+  dropTypes: readonly DropType[],
+  { idfId, searchText }: DropQuery,
+): Drop[] {
+  const matchesSearch = createSearchPredicate(searchText, dropTypes);
+  return drops.filter(
+    (drop) => (idfId === undefined || drop.idfId === idfId) && (matchesSearch?.(drop) ?? true),
+  );
+}
