@@ -21,7 +21,7 @@ interface PinLayerProps {
 
 /** The pins move with the image as one layer. Only a change of scale updates each of them. */
 export function PinLayer({ drops, selectedId, zoom, onActivate }: PinLayerProps) {
-  const { scale } = zoom;
+  const { scale } = zoom.sharedState;
   const { maxScale } = zoom.layout;
   const inverseScaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / Math.min(scale.get(), maxScale) }],

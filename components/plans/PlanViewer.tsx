@@ -51,6 +51,9 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
   const zoom = usePlanZoom(plan, selectedDrop?.pin);
   const isPlacing = mode.name !== 'select';
 
+  // Undo can remove the pin that is being moved.
+  if (mode.name === 'move' && !selectedDrop) setMode({ name: 'select' });
+
   const selectPin = useCallback((dropId?: string) => setMode({ name: 'select', dropId }), []);
   const startPlacing = () => setMode({ name: 'place', queue: createPinQueue(pinnedDrops) });
   const stopPlacing = () => selectPin(selectedId);

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useServices } from '../../contexts/ServicesContext';
 import { getMediaUri } from '../../services/media/mediaFiles';
 import { getMediaTitle, isPlanKind } from '../../services/media/mediaKinds';
-import { getTranslation } from '../../services/media/zoom';
+import { clampZoom, getTranslation } from '../../services/media/zoom';
 import type { MediaItem } from '../../services/models/entities';
 import { PLAN_COLORS } from '../gallery/planColors';
 import { EmptyState } from '../ui/EmptyState';
@@ -29,10 +29,15 @@ export function ZoomCanvas({
   const uri = getMediaUri(useServices().fileSystem, item.displayPath);
   const [isMissing, setIsMissing] = useState(false);
   const { gesture, swipeOffset } = useZoomGestures(zoom, gestureOptions);
-  const { layout, getState } = zoom;
+  const { layout } = zoom;
+  const { scale, centerX, centerY } = zoom.sharedState;
 
+  // A style tracks only the shared values that it reads itself, so it cannot call zoom.getState.
   const transformStyle = useAnimatedStyle(() => {
-    const state = getState();
+    const state = clampZoom(
+      { scale: scale.get(), centerX: centerX.get(), centerY: centerY.get() },
+      layout,
+    );
     const { x, y } = getTranslation(state, layout);
     return {
       transform: [{ translateX: x + swipeOffset.get() }, { translateY: y }, { scale: state.scale }],

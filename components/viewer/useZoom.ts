@@ -57,5 +57,6 @@ export function useZoom(
   }
 
   const isMeasured = viewport !== null;
-  return { layout, isMeasured, scale, getState, setState, animateTo, measureViewport };
+  const sharedState = { scale, centerX, centerY };
+  return { layout, isMeasured, sharedState, getState, setState, animateTo, measureViewport };
 }
