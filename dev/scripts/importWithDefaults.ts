@@ -1,6 +1,6 @@
 import { planWorkbookCopy } from '../../services/import/appWorkbook/planWorkbookCopy';
 import { readDropSheets } from '../../services/import/appWorkbook/readDropSheets';
-import { describeMissingChoice } from '../../services/import/columns/table';
+import { describeMissingChoice } from '../../services/import/columns/columnChoices';
 import type { ImportPlan } from '../../services/import/importPlan';
 import { listNamedDrops } from '../../services/import/namedDrops';
 import {

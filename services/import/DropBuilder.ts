@@ -1,8 +1,23 @@
-import type { Drop, DropType, Idf } from '../models/entities';
+import { STAGES, type Drop, type DropType, type Idf } from '../models/entities';
 import { buildDrop, buildIdf, type EditContext } from '../models/factories';
+import { STAGE_LABELS } from '../models/labels';
 import { getProjectContents, type Records } from '../records/records';
 import { normalizeName } from '../text/names';
-import type { ImportedDrop } from './importPlan';
+import { describeDrop, type ImportedDrop, type PreviewItem } from './importPlan';
+import { formatNames } from './namedDrops';
+
+export interface NewRecords {
+  dropItems: PreviewItem[];
+  cableCount: number;
+  idfCount: number;
+  dropTypeCount: number;
+}
+
+function describeImportedDrop(drop: ImportedDrop): PreviewItem {
+  const description = [formatNames(drop), drop.location].filter(Boolean).join(' · ');
+  const stages = STAGES.filter((stage) => drop[stage]).map((stage) => STAGE_LABELS[stage]);
+  return describeDrop(drop, `${description}\n${stages.join(', ')}`.trim());
+}
 
 function indexByName<Item extends { name: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [normalizeName(item.name), item]));
@@ -11,8 +26,9 @@ function indexByName<Item extends { name: string }>(items: readonly Item[]): Map
 /** Builds one project's new drops, and the IDFs and types that their names need. */
 export class DropBuilder {
   readonly newDrops: Drop[] = [];
-  readonly newIdfs: Idf[] = [];
-  readonly newDropTypes: DropType[] = [];
+  private readonly dropItems: PreviewItem[] = [];
+  private readonly newIdfs: Idf[] = [];
+  private readonly newDropTypes: DropType[] = [];
   private readonly idfsByName: Map<string, Idf>;
   private readonly dropTypesByName: Map<string, DropType>;
   private readonly firstSortOrder: number;
@@ -28,7 +44,7 @@ export class DropBuilder {
     this.firstSortOrder = idfs.reduce((order, idf) => Math.max(order, idf.sortOrder + 1), 0);
   }
 
-  resolveIdfId(name: string | null): string | null {
+  private resolveIdfId(name: string | null): string | null {
     if (name === null) return null;
     let idf = this.idfsByName.get(normalizeName(name));
     if (!idf) {
@@ -40,7 +56,7 @@ export class DropBuilder {
     return idf.id;
   }
 
-  resolveDropTypeId(name: string | null): string | null {
+  private resolveDropTypeId(name: string | null): string | null {
     if (name === null) return null;
     let dropType = this.dropTypesByName.get(normalizeName(name));
     if (!dropType) {
@@ -67,6 +83,16 @@ export class DropBuilder {
       attention: importedDrop.attention,
     };
     this.newDrops.push(buildDrop(values, this.context));
+    this.dropItems.push(describeImportedDrop(importedDrop));
+  }
+
+  describeNewRecords(): NewRecords {
+    return {
+      dropItems: this.dropItems,
+      cableCount: this.newDrops.reduce((count, { size }) => count + size, 0),
+      idfCount: this.newIdfs.length,
+      dropTypeCount: this.newDropTypes.length,
+    };
   }
 
   buildChangeSet(updatedDrops: readonly Drop[]) {
@@ -77,5 +103,3 @@ export class DropBuilder {
     };
   }
 }
-
-export type NewRecords = Pick<DropBuilder, 'newDrops' | 'newIdfs' | 'newDropTypes'>;

@@ -1,14 +1,8 @@
 import { formatNumber } from '../text/format';
 import { truncateText } from '../text/truncateText';
-import {
-  collapseWhitespace,
-  getCellText,
-  quoteText,
-  type Cell,
-  type WarningReporter,
-} from './sheet';
+import { normalizeLine, getCellText, quoteText, type Cell, type WarningReporter } from './sheet';
 
-const PLACEHOLDER = /^([-–—_.?]+|n\/?a|#n\/a|null|none|tb[acd])$/i;
+const PLACEHOLDER = /^([-–—_.?*`~=]+|n\/?a|#n\/a|null|none|tb[acd])$/i;
 const ON_MARK =
   /^([xy✓✔✅☑☒√●•]\ufe0f?|yes|true|1([.,]0+)?|100 ?%|ok|done|completed?|\*?pass(ed|\*)?|pulled|terminated|tested|patched|s[ií]|ja|oui|wahr|vrai|verdadero)$/i;
 const OFF_MARK =
@@ -27,7 +21,7 @@ export function isPlaceholder(text: string): boolean {
 /** Reads a mark such as `X`, `Yes` or a date. Returns null for a mark with no clear meaning. */
 export function parseFlag(cell: Cell): boolean | null {
   if (typeof cell === 'object') return cell.kind === 'date' ? true : null;
-  const text = cell && collapseWhitespace(cell);
+  const text = cell && normalizeLine(cell);
   if (text === '' || isPlaceholder(text) || OFF_MARK.test(text)) return text === '?' ? null : false;
   return ON_MARK.test(text) || DATE_MARK.test(text) ? true : null;
 }

@@ -32,15 +32,19 @@ export interface RowWarning extends RowReference {
 
 export type WarningReporter = (message: string) => void;
 
-const ZERO_WIDTH_CHARACTERS = /[\u200B\u2060\uFEFF]/g;
+const PLAIN_LINE = /^[!-~]*$/;
+const INVISIBLE_CHARACTERS =
+  /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffe\uffff]/g;
 const MAX_QUOTED_LENGTH = 40;
 
 export function getCellText(cell: Cell | undefined): string {
   return (typeof cell === 'object' ? cell.text : (cell ?? '')).trim();
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(ZERO_WIDTH_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+/** Returns `text` on one line, in the form that a phone's keyboard would type. */
+export function normalizeLine(text: string): string {
+  if (PLAIN_LINE.test(text)) return text;
+  return text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
 }
 
 export function isFilled(cell: Cell | undefined): boolean {
@@ -49,7 +53,7 @@ export function isFilled(cell: Cell | undefined): boolean {
 
 /** Quotes a cell's text for a message, on one line and shortened. */
 export function quoteText(text: string): string {
-  const line = collapseWhitespace(text);
+  const line = normalizeLine(text);
   return `“${line.length > MAX_QUOTED_LENGTH ? `${line.slice(0, MAX_QUOTED_LENGTH)}…` : line}”`;
 }
 

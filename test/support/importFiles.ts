@@ -3,9 +3,14 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createWorkbook } from '../../services/reports/createWorkbook';
+import { DROP_SHEET_COLUMNS, type DropSheetColumn } from '../../services/reports/workbookLayout';
+
+export function getImportFixturePath(name: string): string {
+  return join(__dirname, '../fixtures/import', name);
+}
 
 export function readImportFixture(name: string): Uint8Array {
-  return new Uint8Array(readFileSync(join(__dirname, '../fixtures/import', name)));
+  return new Uint8Array(readFileSync(getImportFixturePath(name)));
 }
 
 export function encodeLines(...lines: string[]): Uint8Array {
@@ -35,4 +40,16 @@ export async function editXlsx(
   await workbook.xlsx.load(new Uint8Array(bytes).buffer, { ignoreNodes: ['dataValidations'] });
   editWorkbook(workbook);
   return new Uint8Array(await workbook.xlsx.writeBuffer());
+}
+
+export function setDropSheetCell(
+  workbook: ExcelJs.Workbook,
+  rowNumber: number,
+  column: DropSheetColumn,
+  value: ExcelJs.CellValue,
+  sheetName = 'Drops',
+): void {
+  const worksheet = workbook.getWorksheet(sheetName);
+  if (!worksheet) throw new Error(`The workbook has no sheet named ${sheetName}`);
+  worksheet.getCell(rowNumber, DROP_SHEET_COLUMNS.indexOf(column) + 1).value = value;
 }

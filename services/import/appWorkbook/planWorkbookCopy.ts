@@ -34,7 +34,7 @@ export function planWorkbookCopy(
     changeSet: builder.buildChangeSet([]),
     undoMessage: buildUndoMessage(builder.newDrops.length, 0),
     warnings: dropSheets.flatMap((sheet) => sheet.warnings),
-    newRecords: builder,
+    newRecords: builder.describeNewRecords(),
     matchedDropCount: rows.length - builder.newDrops.length,
   };
 }

@@ -10,8 +10,8 @@ import {
   type ImportPlan,
   type PreviewItem,
 } from '../importPlan';
-import { createWarningReporter, quoteText, type RowWarning } from '../sheet';
-import { normalizeCellText, type DropSheet, type WorkbookRow } from './readDropSheets';
+import { createWarningReporter, normalizeLine, quoteText, type RowWarning } from '../sheet';
+import type { DropSheet, WorkbookRow } from './readDropSheets';
 
 export interface WorkbookUpdatePlan extends ImportPlan {
   changes: PreviewItem[];
@@ -27,7 +27,7 @@ type FieldValue = string | boolean;
 
 function isSameValue(left: FieldValue, right: FieldValue): boolean {
   if (typeof left === 'boolean' || typeof right === 'boolean') return left === right;
-  return left === right || normalizeCellText(left) === normalizeCellText(right);
+  return left === right || normalizeLine(left) === normalizeLine(right);
 }
 
 function formatValue(value: FieldValue): string {

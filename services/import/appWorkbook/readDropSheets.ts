@@ -12,7 +12,7 @@ import {
 import { describeUnknownMark, limitLength, parseFlag, readText } from '../cellValues';
 import type { ImportedDrop } from '../importPlan';
 import {
-  collapseWhitespace,
+  normalizeLine,
   createWarningReporter,
   getCellText,
   type Cell,
@@ -59,11 +59,6 @@ function readNotes(cell: Cell | undefined): string {
   return getCellText(cell).replace(/\r\n?/g, '\n');
 }
 
-/** Removes what XML cannot hold or a spreadsheet program may rewrite without an edit. */
-export function normalizeCellText(text: string): string {
-  return collapseWhitespace(text.replace(/[\0-\x08\x0b\x0c\x0e-\x1f\x7f\ufffe\uffff]/g, ''));
-}
-
 function readEdits(exported: ImportedDrop, getCell: CellReader, reportWarning: WarningReporter) {
   const edited = { ...exported };
   for (const field of FLAG_FIELDS) {
@@ -76,9 +71,9 @@ function readEdits(exported: ImportedDrop, getCell: CellReader, reportWarning: W
   }
 
   const locationCell = getCell('location') ?? exported.location;
-  const location = normalizeCellText(readText(locationCell, 'Location', reportWarning));
+  const location = normalizeLine(readText(locationCell, 'Location', reportWarning));
   const isError = typeof locationCell === 'object' && locationCell.kind === 'error';
-  if (!isError && location !== normalizeCellText(exported.location)) {
+  if (!isError && location !== normalizeLine(exported.location)) {
     edited.location = limitLength(location, limits.MAX_LOCATION_LENGTH, 'Location', reportWarning);
   }
 
@@ -87,16 +82,11 @@ function readEdits(exported: ImportedDrop, getCell: CellReader, reportWarning: W
   return edited;
 }
 
-const removeSeparators = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
-
 /** False after a sort or a paste that moved the visible cells without the hidden ones. */
 function showsExportedCables(cell: Cell | undefined, { cableIds }: ExportedValues): boolean {
-  const text = getCellText(cell ?? cableIds[0]);
-  const [firstId = ''] = cableIds;
-  if (text === firstId) return true;
-  return [cableIds, [firstId, ...cableIds.slice(-1)]].some(
-    (shownIds) => removeSeparators(text) === removeSeparators(shownIds.join('')),
-  );
+  if (cell === undefined) return true;
+  const exportedText = cableIds.join(', ');
+  return cell === exportedText || normalizeLine(getCellText(cell)) === normalizeLine(exportedText);
 }
 
 function readDropSheet(sheet: Sheet, headerRowIndex: number): DropSheet {

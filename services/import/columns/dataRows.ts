@@ -1,18 +1,19 @@
+import { UserError } from '../../models/errors';
+import { getNaturalSortKey, sortByKey } from '../../text/naturalOrder';
 import {
   createWarningReporter,
   getCellText,
-  getColumnLetter,
   isFilled,
   quoteText,
   type Cell,
   type RowReference,
   type RowWarning,
-  type SheetRow,
   type WarningReporter,
 } from '../sheet';
 import { countHeaderNames, getHeaderKey, type ColumnRole } from './columnRoles';
 import { findPeriod, mapColumns, type ColumnRoles } from './mapColumns';
 import { getHeaderNames, listBodyRows, type Table } from './table';
+import { listTableWarnings } from './tableWarnings';
 
 /** The column indexes of each role. */
 type RoleColumns = Partial<Record<ColumnRole, number[]>>;
@@ -25,6 +26,10 @@ export interface DataRow extends RowReference {
 
 const TOTALS_LABEL = /^(grand |sub-? ?)?totals?\b(?![-_.]?\d)|\btotals?:?$/i;
 
+export function assertHasDataRows(rowCount: number): void {
+  if (rowCount === 0) throw new UserError('There are no rows below the header row.');
+}
+
 export function listCells({ cells, columns }: DataRow, role: ColumnRole): Cell[] {
   return (columns[role] ?? []).map((columnIndex) => cells[columnIndex] ?? '');
 }
@@ -34,7 +39,7 @@ export function getCell({ cells, columns }: DataRow, role: ColumnRole): Cell {
 }
 
 /** One entry for each of the tables that stand side by side, which is usually one. */
-function splitIntoBlocks(columnRoles: ColumnRoles): RoleColumns[] {
+function splitIntoBlocks(columnRoles: ColumnRoles, headerNames: readonly Cell[]): RoleColumns[] {
   const columns = columnRoles.flatMap((role, index) => (role ? [{ role, index }] : []));
   const period = findPeriod(columns.map(({ role }) => role));
   const blocks: RoleColumns[] = [];
@@ -42,51 +47,14 @@ function splitIntoBlocks(columnRoles: ColumnRoles): RoleColumns[] {
     const block = (blocks[Math.floor(position / period)] ??= {});
     (block[role] ??= []).push(index);
   });
-  return blocks;
+  // "Cable 1" is a drop's first cable wherever its column is.
+  const getSortKey = (index: number) => getNaturalSortKey(getHeaderKey(headerNames[index]));
+  return blocks.map((block) => ({ ...block, cableId: sortByKey(block.cableId ?? [], getSortKey) }));
 }
 
 function isTotalsRow(cells: Cell[], idText: string): boolean {
   if (TOTALS_LABEL.test(idText)) return true;
   return /^[\d,.]*$/.test(idText) && TOTALS_LABEL.test(getCellText(cells.find(isFilled)));
-}
-
-function reportSkippedSheet({ sheet }: Table, warnings: RowWarning[]): void {
-  const rowNumber = sheet.rows[0]?.rowNumber ?? 1;
-  warnings.push({ sheetName: sheet.name, rowNumber, message: 'This whole sheet was left out.' });
-}
-
-/** A title is expected above the header. A row that looks like data there is reported. */
-function reportDataAboveHeader(table: Table, warnings: RowWarning[]): void {
-  const { sheet, headerRowIndex, columnRoles } = table;
-  const filledCount = (row: SheetRow) =>
-    row.cells.filter((cell, index) => columnRoles[index] && isFilled(cell)).length;
-  for (const row of sheet.rows.slice(0, headerRowIndex ?? 0)) {
-    const idText = getCellText(row.cells[columnRoles.indexOf('cableId')]);
-    if (/^\S*\d\S*$/.test(idText) && filledCount(row) > 1) {
-      const message = `Skipped: ${quoteText(idText)} is above the header row.`;
-      warnings.push({ sheetName: sheet.name, rowNumber: row.rowNumber, message });
-    }
-  }
-}
-
-function reportRepeatedHeaderNames(table: Table, warnings: RowWarning[]): void {
-  const { sheet, headerRowIndex, columnRoles } = table;
-  const headerNames = getHeaderNames(sheet, headerRowIndex);
-  const headerKeys = headerNames.map(getHeaderKey);
-  headerKeys.forEach((headerKey, index) => {
-    const firstIndex = headerKeys.indexOf(headerKey);
-    if (!headerKey || columnRoles[index] || !columnRoles[firstIndex]) return;
-    const hasOtherValues = listBodyRows(table).some(
-      ({ cells }) =>
-        isFilled(cells[index]) && getCellText(cells[index]) !== getCellText(cells[firstIndex]),
-    );
-    if (!hasOtherValues) return;
-    warnings.push({
-      sheetName: sheet.name,
-      rowNumber: sheet.rows[headerRowIndex ?? 0]?.rowNumber ?? 1,
-      message: `Two columns are named ${quoteText(headerNames[index] ?? '')}. Column ${getColumnLetter(firstIndex)} was read, and column ${getColumnLetter(index)} was not.`,
-    });
-  });
 }
 
 function listTableRows(table: Table, roles: readonly ColumnRole[], warnings: RowWarning[]) {
@@ -95,7 +63,7 @@ function listTableRows(table: Table, roles: readonly ColumnRole[], warnings: Row
   const firstHeaderText = firstHeaderCells?.map(getHeaderKey).join(' ').trim();
   const rowsByBlock: DataRow[][] = [];
   let columnRoles = table.columnRoles;
-  let blocks = splitIntoBlocks(columnRoles);
+  let blocks = splitIntoBlocks(columnRoles, getHeaderNames(sheet, headerRowIndex));
   let headerLength = Math.max(firstHeaderCells?.length ?? Infinity, columnRoles.length);
 
   for (const { rowNumber, cells } of listBodyRows(table)) {
@@ -109,7 +77,9 @@ function listTableRows(table: Table, roles: readonly ColumnRole[], warnings: Row
       const nextRoles = isRepeat ? table.columnRoles : mapColumns(headerKeys, roles, []);
       const idName = getCellText(cells[nextRoles.indexOf('cableId')]);
       if (isRepeat || (/^\D+$/.test(idName) && new Set(nextRoles.filter(Boolean)).size > 1)) {
-        [columnRoles, blocks, headerLength] = [nextRoles, splitIntoBlocks(nextRoles), cells.length];
+        columnRoles = nextRoles;
+        blocks = splitIntoBlocks(nextRoles, cells);
+        headerLength = cells.length;
         reportWarning(
           isRepeat
             ? 'Skipped: it repeats the header row.'
@@ -146,11 +116,6 @@ export function listDataRows(
   roles: readonly ColumnRole[],
   warnings: RowWarning[],
 ): DataRow[] {
-  if (!table.isIncluded) {
-    if (!table.sheet.isHidden) reportSkippedSheet(table, warnings);
-    return [];
-  }
-  reportDataAboveHeader(table, warnings);
-  reportRepeatedHeaderNames(table, warnings);
-  return listTableRows(table, roles, warnings);
+  warnings.push(...listTableWarnings(table));
+  return table.isIncluded ? listTableRows(table, roles, warnings) : [];
 }

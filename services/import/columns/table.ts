@@ -1,4 +1,4 @@
-import { collapseWhitespace, getCellText, isFilled, type Sheet } from '../sheet';
+import { normalizeLine, getCellText, isFilled, type Sheet } from '../sheet';
 import { countHeaderNames, getHeaderKey, type ColumnRole } from './columnRoles';
 import { mapColumns, type ColumnRoles } from './mapColumns';
 
@@ -14,7 +14,7 @@ export interface Table {
 /** The header is looked for among this many non-blank rows. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 const SAMPLE_ROW_COUNT = 25;
-const MAX_COLUMN_COUNT = 200;
+export const MAX_COLUMN_COUNT = 200;
 
 export function listBodyRows({ sheet, headerRowIndex }: Pick<Table, 'sheet' | 'headerRowIndex'>) {
   return sheet.rows.slice((headerRowIndex ?? -1) + 1);
@@ -29,8 +29,8 @@ export function getHeaderNames({ rows }: Sheet, headerRowIndex: number | null): 
   const canComplete = upperCells.filter(isFilled).length > 1;
   const columnCount = Math.max(row.cells.length, canComplete ? upperCells.length : 0);
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
-    const name = collapseWhitespace(getCellText(row.cells[index]));
-    const fullName = collapseWhitespace(`${getCellText(upperCells[index])} ${name}`);
+    const name = normalizeLine(getCellText(row.cells[index]));
+    const fullName = normalizeLine(`${getCellText(upperCells[index])} ${name}`);
     return canComplete && !/\d/.test(name) && countHeaderNames([fullName]) > 0 ? fullName : name;
   });
 }
@@ -95,55 +95,4 @@ export function detectTables(
     ...table,
     isIncluded: completeTables.length > 0 ? completeTables.includes(table) : table === largestTable,
   }));
-}
-
-export interface ColumnSample {
-  columnIndex: number;
-  headerName: string;
-  values: string[];
-}
-
-/** The columns that have a name or a value, each with its first distinct values. */
-export function listColumnSamples(table: Table, valueCount: number): ColumnSample[] {
-  const headerNames = getHeaderNames(table.sheet, table.headerRowIndex);
-  const rows = listBodyRows(table).slice(0, SAMPLE_ROW_COUNT * 4);
-  const columnCount = Math.max(headerNames.length, ...rows.map(({ cells }) => cells.length));
-  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, columnIndex) => {
-    const values = rows.map(({ cells }) => collapseWhitespace(getCellText(cells[columnIndex])));
-    return {
-      columnIndex,
-      headerName: headerNames[columnIndex] ?? '',
-      values: [...new Set(values.filter(Boolean))].slice(0, valueCount),
-    };
-  }).filter(({ headerName, values }) => headerName !== '' || values.length > 0);
-}
-
-const MULTI_COLUMN_ROLES: readonly ColumnRole[] = ['cableId', 'location', 'notes', 'testDate'];
-
-/** A role that only one column can have moves from its previous column. */
-export function setColumnRole(table: Table, columnIndex: number, role: ColumnRole | null): Table {
-  const isExclusive = role !== null && !MULTI_COLUMN_ROLES.includes(role);
-  const length = Math.max(table.columnRoles.length, columnIndex + 1);
-  const columnRoles = Array.from({ length }, (_, index) => {
-    if (index === columnIndex) return role;
-    const currentRole = table.columnRoles[index] ?? null;
-    return isExclusive && currentRole === role ? null : currentRole;
-  });
-  return { ...table, columnRoles };
-}
-
-/** Says what the user must still choose before the tables can be read, or returns null. */
-export function describeMissingChoice(
-  tables: readonly Table[],
-  requiredRoles: readonly ('cableId' | 'result')[],
-): string | null {
-  const includedTables = tables.filter(({ isIncluded }) => isIncluded);
-  if (includedTables.length === 0) return 'Choose at least one sheet.';
-  for (const { sheet, columnRoles } of includedTables) {
-    const role = requiredRoles.find((requiredRole) => !columnRoles.includes(requiredRole));
-    if (!role) continue;
-    const column = tables.length > 1 ? `column of “${sheet.name}”` : 'column';
-    return `Choose the ${column} that holds the ${role === 'result' ? 'PASS or FAIL results' : 'cable IDs'}.`;
-  }
-  return null;
 }

@@ -127,7 +127,7 @@ export function planPullSheet(
     changeSet: builder.buildChangeSet(updatedDrops),
     undoMessage: buildUndoMessage(builder.newDrops.length, updatedDrops.length),
     warnings: sortWarnings(warnings, pullSheet.sheetNames),
-    newRecords: builder,
+    newRecords: builder.describeNewRecords(),
     matchedDropCount: rowsByDrop.size,
     updatedDropCount: updatedDrops.length,
     elsewhereCables: allMatches.filter((match) => match.isElsewhere).map(describeElsewhereMatch),

@@ -2,12 +2,19 @@ import { UserError } from '../../models/errors';
 import { MAX_DROP_SIZE, MAX_DROPS_PER_PROJECT, MAX_IDF_NAME_LENGTH } from '../../models/limits';
 import { formatCount, formatNumber } from '../../text/format';
 import { PULL_SHEET_ROLES } from '../columns/columnRoles';
-import { listCells, listDataRows, type DataRow } from '../columns/dataRows';
+import {
+  assertHasDataRows,
+  getCell,
+  listCells,
+  listDataRows,
+  type DataRow,
+} from '../columns/dataRows';
 import { listBodyRows, type Table } from '../columns/table';
+import { hasDateLikeScheme } from '../corruptedIds';
 import type { ImportedDrop } from '../importPlan';
 import { getCableKey } from '../namedDrops';
 import {
-  collapseWhitespace,
+  normalizeLine,
   formatRowReference,
   getCellText,
   isFilled,
@@ -42,7 +49,7 @@ const countFilledCells = ({ cells }: DataRow) => cells.filter(isFilled).length;
 /** The text of a row that only divides the table, such as "Level 2" or "IDF-3", or null. */
 function findHeading(row: DataRow, hasSeveralColumns: boolean): string | null {
   if (countFilledCells(row) !== 1) return null;
-  const text = collapseWhitespace(getCellText(row.cells.find(isFilled)));
+  const text = normalizeLine(getCellText(row.cells.find(isFilled)));
   const isProse = /^\D+$/.test(text) && text.includes(' ');
   const isHeading =
     AREA_HEADING.test(text) || (hasSeveralColumns && (isProse || CLOSET_HEADING.test(text)));
@@ -92,8 +99,9 @@ function readTable(
 ): ImportedDrop[] {
   const rows = listDataRows(table, PULL_SHEET_ROLES, warnings);
   const hasSeveralColumns = rows.slice(0, 20).some((row) => countFilledCells(row) > 1);
+  const allowsDateLikeIds = rows.some((row) => hasDateLikeScheme(getCell(row, 'cableId')));
   const hasIdfColumn = table.columnRoles.includes('idf');
-  const sheetName = collapseWhitespace(table.sheet.name ?? '').slice(0, MAX_IDF_NAME_LENGTH);
+  const sheetName = normalizeLine(table.sheet.name ?? '').slice(0, MAX_IDF_NAME_LENGTH);
   let sectionIdfName = (!hasIdfColumn && options.usesSheetNamesAsIdfs && sheetName) || null;
 
   const drops: ImportedDrop[] = [];
@@ -109,7 +117,7 @@ function readTable(
       );
       continue;
     }
-    const cableIds = readCableIds(listCells(row, 'cableId'), row.reportWarning);
+    const cableIds = readCableIds(listCells(row, 'cableId'), allowsDateLikeIds, row.reportWarning);
     if (cableIds.length === 0) continue;
     const drop = readRowValues(row, cableIds, drops[drops.length - 1]);
     drop.idfName = options.idfNameForAll ?? drop.idfName ?? sectionIdfName;
@@ -123,6 +131,7 @@ function readTable(
 export function readPullSheet(options: PullSheetOptions): PullSheet {
   const includedTables = options.tables.filter(({ isIncluded }) => isIncluded);
   const rowCount = includedTables.reduce((count, table) => count + listBodyRows(table).length, 0);
+  assertHasDataRows(rowCount);
   if (rowCount > MAX_CABLE_COUNT) throw createTooManyDropsError();
 
   const warnings: RowWarning[] = [];

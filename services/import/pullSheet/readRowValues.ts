@@ -11,7 +11,7 @@ import {
 import { COLUMN_ROLE_LABELS } from '../columns/columnRoles';
 import { getCell, listCells, type DataRow } from '../columns/dataRows';
 import type { ImportedDrop } from '../importPlan';
-import { collapseWhitespace, getCellText } from '../sheet';
+import { normalizeLine, getCellText } from '../sheet';
 
 const DITTO_MARK = /^(["“”〃]|''|ditto|same( as above)?)$/i;
 
@@ -23,7 +23,7 @@ function readLine(
 ): string {
   const label = COLUMN_ROLE_LABELS[role];
   const texts = listCells(row, role).map((cell) => readText(cell, label, row.reportWarning));
-  const text = collapseWhitespace(texts[0] === texts[1] ? (texts[0] ?? '') : texts.join(' '));
+  const text = normalizeLine(texts[0] === texts[1] ? (texts[0] ?? '') : texts.join(' '));
   if (previousText && DITTO_MARK.test(text)) return previousText;
   return limitLength(text, maxLength, label, row.reportWarning);
 }
@@ -34,7 +34,7 @@ function convertToName(text: string, noneLabel: string): string | null {
 
 function readNotes(row: DataRow): string {
   const notes = listCells(row, 'notes').map(getCellText).filter(Boolean).join('\n');
-  const text = notes.replace(/\r\n?/g, '\n');
+  const text = notes.replace(/\r\n?/g, '\n').replace(/\u00a0/g, ' ');
   return limitLength(text, limits.MAX_NOTES_LENGTH, 'The note', row.reportWarning);
 }
 

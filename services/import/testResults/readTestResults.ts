@@ -2,12 +2,18 @@ import { UserError } from '../../models/errors';
 import { MAX_DROP_SIZE, MAX_DROPS_PER_PROJECT } from '../../models/limits';
 import { formatNumber } from '../../text/format';
 import { TEST_RESULT_ROLES } from '../columns/columnRoles';
-import { getCell, listCells, listDataRows, type DataRow } from '../columns/dataRows';
-import { detectTables, type Table } from '../columns/table';
-import { sortWarnings } from '../importPlan';
-import { describeCorruptedId } from '../pullSheet/readCableIds';
 import {
-  collapseWhitespace,
+  assertHasDataRows,
+  getCell,
+  listCells,
+  listDataRows,
+  type DataRow,
+} from '../columns/dataRows';
+import { detectTables, type Table } from '../columns/table';
+import { describeCorruptedId } from '../corruptedIds';
+import { sortWarnings } from '../importPlan';
+import {
+  normalizeLine,
   getCellText,
   isFilled,
   quoteText,
@@ -39,7 +45,7 @@ export function detectResultTables(sheets: readonly Sheet[]): Table[] {
 }
 
 const readLine = (row: DataRow, role: 'result' | 'idf') =>
-  collapseWhitespace(getCellText(getCell(row, role)));
+  normalizeLine(getCellText(getCell(row, role)));
 
 function describeUnusableRow(row: DataRow): string | null {
   const idCell = listCells(row, 'cableId').find(isFilled);
@@ -47,12 +53,13 @@ function describeUnusableRow(row: DataRow): string | null {
   if (idCell === undefined) return 'it has no cable ID.';
   if (result === '') return 'it has no result.';
   if (!RESULT.test(result)) return `the result ${quoteText(result)} is neither PASS nor FAIL.`;
-  return describeCorruptedId(idCell);
+  return describeCorruptedId(idCell, true);
 }
 
 export function readTestResults(tables: readonly Table[]): TestResults {
   const warnings: RowWarning[] = [];
   const dataRows = tables.flatMap((table) => listDataRows(table, TEST_RESULT_ROLES, warnings));
+  assertHasDataRows(dataRows.length + warnings.length);
   if (dataRows.length > MAX_TEST_COUNT) {
     throw new UserError(
       `This file has more than ${formatNumber(MAX_TEST_COUNT)} results. Export one project’s results at a time.`,
@@ -73,7 +80,7 @@ export function readTestResults(tables: readonly Table[]): TestResults {
       row.reportWarning(`The date ${quoteText(dateText)} is unclear, so the row order counts.`);
     }
     return {
-      cableId: collapseWhitespace(getCellText(listCells(row, 'cableId').find(isFilled))),
+      cableId: normalizeLine(getCellText(listCells(row, 'cableId').find(isFilled))),
       idfName: readLine(row, 'idf') || null,
       hasPassed: /pass/i.test(readLine(row, 'result')),
       times,

@@ -1,0 +1,5 @@
+import { TestResultsImport } from '../../../components/import/TestResultsImport';
+
+export default function ImportResultsRoute() {
+  return <TestResultsImport />;
+}

@@ -1,0 +1,5 @@
+import { PullSheetImport } from '../../../components/import/PullSheetImport';
+
+export default function ImportRoute() {
+  return <PullSheetImport />;
+}

@@ -1,0 +1,43 @@
+import type { NewRecords } from '../../services/import/DropBuilder';
+import { formatCount } from '../../services/text/format';
+import { Notice } from '../ui/Notice';
+import { ImportSummary } from './ImportSummary';
+import { PreviewList } from './PreviewList';
+
+interface NewDropsSummaryProps {
+  newRecords: NewRecords;
+  matchedDropCount: number;
+}
+
+export function NewDropsSummary({ newRecords, matchedDropCount }: NewDropsSummaryProps) {
+  const { dropItems, cableCount, idfCount, dropTypeCount } = newRecords;
+  return (
+    <>
+      <ImportSummary
+        headline={{ count: dropItems.length, singular: 'new drop', plural: 'new drops' }}
+        figures={[
+          { count: cableCount, singular: 'cable', plural: 'cables' },
+          { count: idfCount, singular: 'new IDF', plural: 'new IDFs' },
+          { count: dropTypeCount, singular: 'new type', plural: 'new types' },
+        ]}
+      />
+      {matchedDropCount > 0 && (
+        <Notice tone="success">
+          {formatCount(matchedDropCount, 'drop is', 'drops are')} already in the project, and no
+          progress or note is cleared.
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export function NewDropList({ newRecords }: { newRecords: NewRecords }) {
+  return (
+    <PreviewList
+      title="New drops"
+      icon="playlist-plus"
+      color="primary"
+      items={newRecords.dropItems}
+    />
+  );
+}
