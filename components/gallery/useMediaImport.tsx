@@ -23,6 +23,8 @@ export const MAX_SELECTION_COUNT = 30;
 interface ImportRequest extends Partial<Omit<MediaTarget, 'projectId'>> {
   /** Awaited once the camera is allowed, to persist what Android could discard while it is open. */
   beforeCameraOpens?: () => Promise<unknown>;
+  /** Follows `beforeCameraOpens` once the photo is added, cancelled or has failed. */
+  afterCameraCloses?: () => void;
   onAdded?: (item: MediaItem) => void;
 }
 
@@ -98,8 +100,12 @@ export function useMediaImport() {
     runExclusively(async () => {
       if (!(await imagePicker.requestCameraPermission())) return setDeniedRequest(request);
       await request.beforeCameraOpens?.();
-      const file = await dispatch(capturePhoto(buildTarget(request)));
-      if (file) await addFiles([file], request);
+      try {
+        const file = await dispatch(capturePhoto(buildTarget(request)));
+        if (file) await addFiles([file], request);
+      } finally {
+        request.afterCameraCloses?.();
+      }
     });
 
   const pickImages = (request: ImportRequest) =>

@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
-import { toggleMediaLink } from '../../contexts/store/mediaThunks';
+import { setMediaLink } from '../../contexts/store/mediaThunks';
 import { selectDrops } from '../../contexts/store/selectors';
 import { sortByCableId } from '../../services/drops/cableIds';
-import type { MediaItem } from '../../services/models/entities';
+import type { Drop, MediaItem } from '../../services/models/entities';
 import { formatCount } from '../../services/text/format';
 import { AppButton } from '../ui/AppButton';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -28,6 +28,11 @@ export function LinkDropsSheet({ item, onDismiss }: { item: MediaItem; onDismiss
   }, [drops, leadingIds]);
   const linkCount = item.dropIds.length;
 
+  function toggleLink({ id: dropId }: Drop) {
+    const isLinked = !item.dropIds.includes(dropId);
+    dispatch(setMediaLink(item.projectId, item.id, dropId, isLinked)).catch(showErrorToast);
+  }
+
   return (
     <BottomSheet
       title={linkCount > 0 ? formatCount(linkCount, 'linked drop') : 'Link drops'}
@@ -38,7 +43,7 @@ export function LinkDropsSheet({ item, onDismiss }: { item: MediaItem; onDismiss
         drops={orderedDrops}
         emptyState={{ title: 'No drops yet', message: 'Add drops on the Drops tab first.' }}
         checkedIds={item.dropIds}
-        onSelect={(drop) => void dispatch(toggleMediaLink(item, drop.id)).catch(showErrorToast)}
+        onSelect={toggleLink}
       />
       <View style={styles.footer}>
         <AppButton label="Done" onPress={onDismiss} />

@@ -39,13 +39,17 @@ export function setMediaKind(key: MediaKey, kind: MediaKind): AppThunk<Edit> {
   }));
 }
 
-export function toggleMediaLink(key: MediaKey, dropId: string): AppThunk<Edit> {
+export function setMediaLink(
+  projectId: string,
+  mediaId: string,
+  dropId: string,
+  isLinked: boolean,
+): AppThunk<Edit> {
   return commitEdit((records) => {
-    const item = requireMediaItem(records, key);
-    requireById(getProjectContents(records, key.projectId).drops, dropId, 'drop');
-    const dropIds = item.dropIds.includes(dropId)
-      ? item.dropIds.filter((id) => id !== dropId)
-      : [...item.dropIds, dropId];
+    const item = requireMediaItem(records, { projectId, id: mediaId });
+    requireById(getProjectContents(records, projectId).drops, dropId, 'drop');
+    const otherIds = item.dropIds.filter((id) => id !== dropId);
+    const dropIds = isLinked ? [...otherIds, dropId] : otherIds;
     return { changeSet: { mediaItems: { put: [{ ...item, dropIds }] } } };
   });
 }
