@@ -1,6 +1,6 @@
 import type { Drop, Project, Template } from '../models/entities';
 import { getProjectContents, type Records } from '../records/records';
-import { formatList } from '../text/format';
+import { formatCount, formatList } from '../text/format';
 import { findMoveConflicts } from './duplicates';
 
 export interface DropTypeUsage {
@@ -45,4 +45,12 @@ export function describeArchivedUsage(archivedProjects: readonly Project[]): str
   return archivedProjects.length === 1
     ? `The archived project ${names} uses this type. Unarchive it first.`
     : `The archived projects ${names} use this type. Unarchive them first.`;
+}
+
+/** Gives `12 drops and 1 template`, or null for a type that is not in use. */
+export function describeUsage({ drops, templates }: DropTypeUsage): string | null {
+  const counts = [];
+  if (drops.length > 0) counts.push(formatCount(drops.length, 'drop'));
+  if (templates.length > 0) counts.push(formatCount(templates.length, 'template'));
+  return counts.length > 0 ? formatList(counts) : null;
 }

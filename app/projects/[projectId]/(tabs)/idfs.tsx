@@ -1,0 +1,1 @@
+export { IdfsScreen as default } from '../../../../components/idfs/IdfsScreen';

@@ -1,0 +1,5 @@
+import { TemplateForm } from '../../../components/settings/TemplateForm';
+
+export default function NewTemplateRoute() {
+  return <TemplateForm />;
+}
