@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LaunchGate } from '../components/launch/LaunchGate';
+import { RootNavigator } from '../components/launch/RootNavigator';
 import { LibraryThemeProvider } from '../components/ui/LibraryThemeProvider';
 import { ToastHost } from '../components/ui/toast';
 import { StoreProvider } from '../contexts/StoreContext';
@@ -21,7 +21,7 @@ export default function RootLayout() {
           <ThemeProvider>
             <LibraryThemeProvider>
               <LaunchGate>
-                <Stack screenOptions={{ headerShown: false }} />
+                <RootNavigator />
               </LaunchGate>
             </LibraryThemeProvider>
             <ToastHost />

@@ -1,42 +1,66 @@
 import { router } from 'expo-router';
-import { ScrollView, View } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { BackupReminder } from '../backup/BackupReminder';
 import { AppButton } from '../ui/AppButton';
 import { Screen, useBottomInset } from '../ui/Screen';
-import { createThemedStyles, SPACING } from '../ui/theme';
+import { SearchField } from '../ui/SearchField';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '../ui/theme';
 import { HomeHeader } from './HomeHeader';
 import { ProjectDirectory } from './ProjectDirectory';
+import { SearchResults } from './SearchResults';
 
 const FLOATING_BUTTON_CLEARANCE = 96;
 
 export function HomeScreen() {
-  const styles = useStyles();
   const bottomInset = useBottomInset();
+  const [searchText, setSearchText] = useState('');
+  const deferredText = useDeferredValue(searchText.trim());
   return (
     <Screen layout="fill" header={<HomeHeader />}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: bottomInset + FLOATING_BUTTON_CLEARANCE },
-        ]}
-      >
-        <ProjectDirectory />
-      </ScrollView>
-      <View style={[styles.floatingButton, { bottom: bottomInset + SPACING.lg }]}>
-        <AppButton icon="plus" label="New project" onPress={() => router.push('/new-project')} />
-      </View>
+      <SearchField
+        label="Search all projects"
+        placeholder="Find a project or cable ID"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      {deferredText ? (
+        <SearchResults text={deferredText} onClear={() => setSearchText('')} />
+      ) : (
+        <>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: bottomInset + FLOATING_BUTTON_CLEARANCE },
+            ]}
+          >
+            <BackupReminder />
+            <ProjectDirectory />
+          </ScrollView>
+          <View style={[styles.floatingButton, { bottom: bottomInset + SPACING.lg }]}>
+            <AppButton
+              icon="plus"
+              label="New project"
+              onPress={() => router.push('/new-project')}
+            />
+          </View>
+        </>
+      )}
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   floatingButton: {
     position: 'absolute',
     right: SPACING.lg,
-    borderRadius: 16,
-    boxShadow: '0 4px 12px rgba(10, 15, 24, 0.3)',
+    borderRadius: RADIUS.card,
+    boxShadow: FLOATING_SHADOW,
   },
-}));
+});

@@ -7,6 +7,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { badge: 8, control: 12, card: 16, summary: 20 };
 export const TOUCH_TARGET_SIZE = 48;
 export const DISABLED_OPACITY = 0.45;
+export const FLOATING_SHADOW = '0 4px 12px rgba(10, 15, 24, 0.3)';
 
 /** Labels that share a row with others, such as tabs and stage buttons, grow by at most this. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { clearOldSharedFiles } from '../../services/sharing/sharedFiles';
+
+/** Mounts once per launch, after the records are loaded. */
+export function RootNavigator() {
+  const services = useServices();
+
+  useEffect(() => {
+    void clearOldSharedFiles(services);
+  }, [services]);
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
