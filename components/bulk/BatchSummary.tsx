@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import type { BulkBatch } from '../../services/bulk/bulkBatch';
+import { formatCableIds } from '../../services/drops/cableIds';
+import { getSizeLabel } from '../../services/models/labels';
+import { formatCount, formatNumber } from '../../services/text/format';
+import { AppText } from '../ui/AppText';
+import { SummaryCard } from '../ui/Card';
+import { createThemedStyles, SPACING } from '../ui/theme';
+
+function describeGroups(groups: readonly string[][]): string {
+  const size = groups[0]?.length ?? 1;
+  const cableCount = groups.reduce((count, cableIds) => count + cableIds.length, 0);
+  const noun = `${getSizeLabel(size).toLowerCase()} ${groups.length === 1 ? 'drop' : 'drops'}`;
+  return `${noun} · ${formatCount(cableCount, 'cable')}`;
+}
+
+function DropLine({ label, cableIds }: { label: string; cableIds?: readonly string[] }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.line}>
+      <AppText variant="secondary" color="onSummarySurfaceVariant" style={styles.lineLabel}>
+        {label}
+      </AppText>
+      <AppText variant="cableId" color="onSummarySurface" style={styles.cableIds}>
+        {cableIds ? formatCableIds(cableIds) : '–'}
+      </AppText>
+    </View>
+  );
+}
+
+/** The live preview. Without a `batch` it keeps its size, so that the fields below stay put. */
+export function BatchSummary({ batch }: { batch: BulkBatch | null }) {
+  const styles = useStyles();
+  const groups = batch?.groups ?? [];
+  return (
+    <SummaryCard style={styles.card}>
+      <AppText color="onSummarySurfaceVariant" aria-live="polite" style={styles.total}>
+        <AppText variant="largeNumber" color="onSummarySurface">
+          {formatNumber(groups.length)}
+        </AppText>{' '}
+        {batch ? describeGroups(groups) : 'drops · set From and To'}
+      </AppText>
+      <View style={styles.rule} />
+      <DropLine label="First" cableIds={groups[0]} />
+      <DropLine label="Last" cableIds={groups.at(-1)} />
+    </SummaryCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.sm },
+  total: { lineHeight: 34 },
+  rule: { height: 1, backgroundColor: colors.summaryOutline },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  lineLabel: { minWidth: 40 },
+  cableIds: { flex: 1 },
+}));

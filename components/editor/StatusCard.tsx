@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { addAttentionReason } from '../../services/drops/attentionReasons';
+import { isComplete } from '../../services/drops/completion';
+import { AttentionReasonChips } from '../drops/AttentionReasonChips';
+import { StageButtons } from '../drops/StageButtons';
+import { Card } from '../ui/Card';
+import { SwitchRow } from '../ui/SwitchRow';
+import { SPACING } from '../ui/theme';
+import { StageDates } from './StageDates';
+import type { DropForm } from './useDropForm';
+
+export function StatusCard({ form }: { form: DropForm }) {
+  const { values, setValues, storedDrop, isReadOnly } = form;
+  return (
+    <Card>
+      <View style={styles.stages}>
+        <StageButtons
+          values={values}
+          isComplete={isComplete(values)}
+          disabled={isReadOnly}
+          onToggle={(stage) => setValues({ [stage]: !values[stage] })}
+        />
+        {storedDrop && <StageDates drop={storedDrop} values={values} />}
+      </View>
+      <SwitchRow
+        icon="check-circle-outline"
+        title="Mark as complete"
+        value={values.completeOverride}
+        disabled={isReadOnly}
+        onChange={(completeOverride) => setValues({ completeOverride })}
+      />
+      <SwitchRow
+        icon="flag-outline"
+        title="Needs attention"
+        value={values.attention}
+        disabled={isReadOnly}
+        onChange={(attention) => setValues({ attention })}
+      />
+      {values.attention && !isReadOnly && (
+        <View style={styles.reasons}>
+          <AttentionReasonChips
+            notes={values.notes}
+            onSelect={(reason) => setValues({ notes: addAttentionReason(values.notes, reason) })}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stages: { padding: SPACING.md, paddingBottom: 0 },
+  reasons: { padding: SPACING.md, paddingTop: 0 },
+});
