@@ -10,7 +10,7 @@ import { getProjectContents } from '../../services/records/records';
 import { formatCount, formatNumber } from '../../services/text/format';
 import { commitEdit, type Edit } from './commit';
 import type { AppThunk } from './createStore';
-import { resetDropFilters, selectDropFilters, selectSearchText } from './dropListSettings';
+import { resetDropFilters, selectDropQuery } from './dropListSettings';
 
 /** Creates the batch in one commit. A conflict refuses all of it, unless `skipsConflicts`. */
 export function createBulkDrops(
@@ -45,9 +45,10 @@ export function createBulkDrops(
 /** Clears the list's search and filters when they could hide one of the new `drops`. */
 export function revealDrops(projectId: string, drops: readonly Drop[]): AppThunk {
   return async (dispatch, getState) => {
-    const predicates = createFilterPredicates(selectDropFilters(getState(), projectId), new Set());
+    const { searchText, filters } = selectDropQuery(getState(), projectId);
+    const predicates = createFilterPredicates(filters, new Set());
     const areListed =
-      selectSearchText(getState(), projectId).trim() === '' &&
+      searchText.trim() === '' &&
       predicates.every((predicate) => drops.every(predicate));
     if (!areListed) await dispatch(resetDropFilters(projectId));
   };
