@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { useProject } from '../../contexts/ProjectContext';
 import { createBulkDrops, revealDrops } from '../../contexts/store/bulkThunks';
 import { useAppDispatch, useAppStore } from '../../contexts/store/hooks';
-import { selectDrops } from '../../contexts/store/selectors';
 import type { BulkInput } from '../../services/bulk/bulkBatch';
 import { getInitialBulkInput } from '../../services/bulk/bulkDefaults';
 import { previewBulkBatch, type BulkPreview } from '../../services/bulk/bulkPreview';
 import { indexScopeDrops } from '../../services/editor/cableConflicts';
 import type { Template } from '../../services/models/entities';
+import { getProjectContents } from '../../services/records/records';
 import { returnToDropList, useDropSubmission } from '../editor/useDropSubmission';
 
 function omitBlankFields(errors: BulkPreview['errors'], input: BulkInput): BulkPreview['errors'] {
@@ -23,7 +23,7 @@ export function useBulkForm(template?: Template) {
   const store = useAppStore();
   const { id: projectId } = useProject();
   const [initialInput] = useState(() =>
-    getInitialBulkInput(selectDrops(store.getState(), projectId), template),
+    getInitialBulkInput(getProjectContents(store.getState().records, projectId), template),
   );
   const [input, setInput] = useState(initialInput);
   const [showsBlankErrors, setShowsBlankErrors] = useState(false);

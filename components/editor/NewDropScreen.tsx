@@ -5,10 +5,10 @@ import { useProject } from '../../contexts/ProjectContext';
 import { selectCameraDraft } from '../../contexts/store/cameraDraft';
 import { createDrop } from '../../contexts/store/editorThunks';
 import { useAppDispatch, useAppStore } from '../../contexts/store/hooks';
-import { selectDrops } from '../../contexts/store/selectors';
 import { formatCableIds } from '../../services/drops/cableIds';
 import { getNewDropValues, type DropPreset } from '../../services/editor/newDropValues';
 import type { Template } from '../../services/models/entities';
+import { getProjectContents } from '../../services/records/records';
 import { AppButton } from '../ui/AppButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SPACING } from '../ui/theme';
@@ -45,7 +45,7 @@ function NewDropForm({ subtitle, preset, onAddNext }: NewDropFormProps) {
   const [initialValues] = useState(
     () =>
       selectCameraDraft(store.getState(), projectId, null)?.initialValues ??
-      getNewDropValues(selectDrops(store.getState(), projectId), preset),
+      getNewDropValues(getProjectContents(store.getState().records, projectId), preset),
   );
   const form = useDropForm(initialValues);
   const saveDrop = () => dispatch(createDrop(projectId, form.values, form.draft.mediaIds));

@@ -1,14 +1,14 @@
 import { getNewDropValues, type DropPreset } from '../editor/newDropValues';
-import type { Drop } from '../models/entities';
 import { NO_STAGES } from '../models/factories';
+import type { ProjectContents } from '../records/records';
 import type { BulkInput } from './bulkBatch';
 import { MAX_PAD_WIDTH } from './bulkRange';
 
 const NUMBERED_ID = /^(.*?)(\d+)[a-z]?$/i;
 
 /** Continues after the project's newest drop, as a single new drop does. The end is left blank. */
-export function getInitialBulkInput(drops: readonly Drop[], preset: DropPreset = {}): BulkInput {
-  const { idfId, dropTypeId, cableIds } = getNewDropValues(drops, preset);
+export function getInitialBulkInput(contents: ProjectContents, preset: DropPreset = {}): BulkInput {
+  const { idfId, dropTypeId, cableIds } = getNewDropValues(contents, preset);
   const [, prefix = '', digits = '001'] = NUMBERED_ID.exec(cableIds[0] ?? '') ?? [];
   return {
     prefix,

@@ -7,11 +7,16 @@ import { previewBulkBatch } from '../../services/bulk/bulkPreview';
 import type { Drop } from '../../services/models/entities';
 import { SAVE_FAILED_MESSAGE } from '../../services/models/errors';
 import { NO_STAGES } from '../../services/models/factories';
-import { getProjectContents } from '../../services/records/records';
+import { EMPTY_CONTENTS, getProjectContents } from '../../services/records/records';
 import { buildTestDrop, buildTestRecords, TEST_PROJECT_ID } from '../support/builders';
 import { createTestStore } from '../support/createTestStore';
 
-const INPUT: BulkInput = { ...getInitialBulkInput([]), prefix: 'C', end: '6', padWidth: '0' };
+const INPUT: BulkInput = {
+  ...getInitialBulkInput(EMPTY_CONTENTS),
+  prefix: 'C',
+  end: '6',
+  padWidth: '0',
+};
 
 async function launchStore(drops: Drop[] = []) {
   const launch = await createTestStore({ records: buildTestRecords({ drops }) });
@@ -74,5 +79,7 @@ test.each([
   const { store } = await launchStore();
   await store.dispatch(resetDropFilters(TEST_PROJECT_ID, { statuses }));
   await store.dispatch(revealDrops(TEST_PROJECT_ID, [buildTestDrop()]));
-  expect(selectDropQuery(store.getState(), TEST_PROJECT_ID).filters.statuses).toEqual(expectedStatuses);
+  expect(selectDropQuery(store.getState(), TEST_PROJECT_ID).filters.statuses).toEqual(
+    expectedStatuses,
+  );
 });

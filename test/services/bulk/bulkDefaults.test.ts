@@ -1,9 +1,10 @@
 import { getInitialBulkInput } from '../../../services/bulk/bulkDefaults';
+import { EMPTY_CONTENTS } from '../../../services/records/records';
 import { buildTestDrop } from '../../support/builders';
 
 describe('getInitialBulkInput', () => {
   test('starts at 1 with consecutive numbering in an empty project', () => {
-    expect(getInitialBulkInput([])).toMatchObject({
+    expect(getInitialBulkInput(EMPTY_CONTENTS)).toMatchObject({
       prefix: '',
       start: '1',
       end: '',
@@ -19,6 +20,6 @@ describe('getInitialBulkInput', () => {
     ['Lobby', { prefix: '', start: '1', padWidth: '3' }],
   ])('continues after %s', (cableId, expectedRange) => {
     const drops = [buildTestDrop({ cableIds: [cableId] })];
-    expect(getInitialBulkInput(drops)).toMatchObject(expectedRange);
+    expect(getInitialBulkInput({ ...EMPTY_CONTENTS, drops })).toMatchObject(expectedRange);
   });
 });

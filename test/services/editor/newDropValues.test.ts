@@ -1,12 +1,25 @@
 import { getNewDropValues } from '../../../services/editor/newDropValues';
+import type { Drop, Template } from '../../../services/models/entities';
 import { NO_STAGES } from '../../../services/models/factories';
-import { buildTestDrop, buildTestTemplate } from '../../support/builders';
+import { EMPTY_CONTENTS } from '../../../services/records/records';
+import { buildTestDrop, buildTestIdf, buildTestTemplate } from '../../support/builders';
 
 const EARLIER_TIME = '2026-01-01T00:00:00.000Z';
 
+const getValues = (drops: Drop[], template?: Template) =>
+  getNewDropValues({ ...EMPTY_CONTENTS, drops }, template);
+
 describe('getNewDropValues', () => {
   test('starts as a blank single drop in an empty project', () => {
-    expect(getNewDropValues([])).toMatchObject({ cableIds: [''], idfId: null, dropTypeId: null });
+    expect(getValues([])).toMatchObject({ cableIds: [''], idfId: null, dropTypeId: null });
+  });
+
+  test.each([
+    [['idf1'], 'idf1'],
+    [['idf1', 'idf2'], null],
+  ])('puts the first drop of a project with the IDFs %j in %s', (idfIds, expectedIdfId) => {
+    const idfs = idfIds.map((id) => buildTestIdf({ id }));
+    expect(getNewDropValues({ ...EMPTY_CONTENTS, idfs }).idfId).toBe(expectedIdfId);
   });
 
   test('takes the IDF, type and size of the newest drop, but not its location or stages', () => {
@@ -17,7 +30,7 @@ describe('getNewDropValues', () => {
       location: 'Room 4',
       tested: true,
     });
-    expect(getNewDropValues([drop])).toMatchObject({
+    expect(getValues([drop])).toMatchObject({
       cableIds: ['C-010', 'C-011'],
       idfId: 'idf1',
       dropTypeId: 'data',
@@ -29,7 +42,7 @@ describe('getNewDropValues', () => {
   test('ignores an older drop that Undo appended', () => {
     const restoredDrop = buildTestDrop({ cableIds: ['A1'], createdAt: EARLIER_TIME });
     const drops = [buildTestDrop({ cableIds: ['B7'] }), restoredDrop];
-    expect(getNewDropValues(drops).cableIds).toEqual(['B8']);
+    expect(getValues(drops).cableIds).toEqual(['B8']);
   });
 
   test.each([
@@ -46,7 +59,7 @@ describe('getNewDropValues', () => {
       ['', ''],
     ],
   ])('follows %j with %j', (cableIds, expectedIds) => {
-    expect(getNewDropValues([buildTestDrop({ cableIds })]).cableIds).toEqual(expectedIds);
+    expect(getValues([buildTestDrop({ cableIds })]).cableIds).toEqual(expectedIds);
   });
 
   test('skips IDs that the IDF uses, in any case and for any type', () => {
@@ -54,7 +67,7 @@ describe('getNewDropValues', () => {
       buildTestDrop({ cableIds: ['c-4'], dropTypeId: 'camera' }),
       buildTestDrop({ cableIds: ['C-1', 'C-2'] }),
     ];
-    expect(getNewDropValues(drops).cableIds).toEqual(['C-5', 'C-6']);
+    expect(getValues(drops).cableIds).toEqual(['C-5', 'C-6']);
   });
 
   test('does not skip an ID that only another IDF uses', () => {
@@ -62,13 +75,13 @@ describe('getNewDropValues', () => {
       buildTestDrop({ cableIds: ['C-2'], idfId: 'idf2' }),
       buildTestDrop({ cableIds: ['C-1'], idfId: 'idf1' }),
     ];
-    expect(getNewDropValues(drops).cableIds).toEqual(['C-2']);
+    expect(getValues(drops).cableIds).toEqual(['C-2']);
   });
 
   test("takes the size, type and stages of a template, also the template's absent type", () => {
     const template = buildTestTemplate({ defaultFlags: { ...NO_STAGES, roughPulled: true } });
     const drop = buildTestDrop({ idfId: 'idf1', dropTypeId: 'data' });
-    expect(getNewDropValues([drop], template)).toMatchObject({
+    expect(getValues([drop], template)).toMatchObject({
       cableIds: ['C-002', 'C-003'],
       idfId: 'idf1',
       dropTypeId: null,
