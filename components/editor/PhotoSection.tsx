@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useProject } from '../../contexts/ProjectContext';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
 import { selectGalleryItems } from '../../contexts/store/mediaSelectors';
-import { toggleMediaLink } from '../../contexts/store/mediaThunks';
+import { setMediaLink } from '../../contexts/store/mediaThunks';
 import type { MediaItem } from '../../services/models/entities';
 import { PhotoPickerSheet } from '../gallery/PhotoPickerSheet';
 import type { useMediaImport } from '../gallery/useMediaImport';
@@ -32,19 +32,21 @@ export function PhotoSection({ form, mediaImport }: PhotoSectionProps) {
   const linkedItems = mediaItems.filter((item) =>
     dropId ? item.dropIds.includes(dropId) : form.draft.mediaIds.includes(item.id),
   );
+  const linkedIds = linkedItems.map((item) => item.id);
   const importRequest = dropId
     ? { dropIds: [dropId] }
-    : { onAdded: (item: MediaItem) => form.toggleDraftLink(item.id) };
+    : { onAdded: (item: MediaItem) => form.setDraftLink(item.id, true) };
 
-  function toggleLink(mediaId: string) {
-    if (dropId) dispatch(toggleMediaLink({ projectId, id: mediaId }, dropId)).catch(showErrorToast);
-    else form.toggleDraftLink(mediaId);
+  function setLink(mediaId: string, isLinked: boolean) {
+    if (dropId) dispatch(setMediaLink(projectId, mediaId, dropId, isLinked)).catch(showErrorToast);
+    else form.setDraftLink(mediaId, isLinked);
   }
 
   const takePhoto = () =>
     mediaImport.takePhoto({
       ...importRequest,
       beforeCameraOpens: form.storeDraft,
+      afterCameraCloses: form.clearStoredDraft,
     });
 
   const openViewer = (mediaId: string) =>
@@ -79,15 +81,15 @@ export function PhotoSection({ form, mediaImport }: PhotoSectionProps) {
               key={item.id}
               item={item}
               onOpen={() => openViewer(item.id)}
-              onUnlink={form.isReadOnly ? undefined : () => toggleLink(item.id)}
+              onUnlink={form.isReadOnly ? undefined : () => setLink(item.id, false)}
             />
           ))}
         </ListCard>
       )}
       {isPicking && (
         <PhotoPickerSheet
-          selectedIds={linkedItems.map((item) => item.id)}
-          onToggle={toggleLink}
+          selectedIds={linkedIds}
+          onToggle={(mediaId) => setLink(mediaId, !linkedIds.includes(mediaId))}
           onPickImages={() => mediaImport.pickImages(importRequest)}
           onDismiss={() => setIsPicking(false)}
         />

@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { useProject } from '../../contexts/ProjectContext';
 import { selectCameraDraft, setCameraDraft } from '../../contexts/store/cameraDraft';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
-import { toggleItem } from '../../services/drops/filters';
 import { findCableConflicts, indexScopeDrops } from '../../services/editor/cableConflicts';
 import {
   changeDraftCableId,
@@ -61,8 +60,11 @@ export function useDropForm(baseValues: DropValues, storedDrop?: Drop) {
       updateDraft((current) =>
         changeDraftCableId(current, baseValues, { index, cableId, renumbersFollowing: !dropId }),
       ),
-    toggleDraftLink: (mediaId: string) =>
-      updateDraft((current) => ({ ...current, mediaIds: toggleItem(current.mediaIds, mediaId) })),
+    setDraftLink: (mediaId: string, isLinked: boolean) =>
+      updateDraft((current) => {
+        const otherIds = current.mediaIds.filter((id) => id !== mediaId);
+        return { ...current, mediaIds: isLinked ? [...otherIds, mediaId] : otherIds };
+      }),
     storeDraft: () =>
       dispatch(
         setCameraDraft({

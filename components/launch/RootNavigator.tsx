@@ -3,10 +3,12 @@ import { useEffect } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { clearOldSharedFiles } from '../../services/sharing/sharedFiles';
+import { useCameraRecovery } from '../editor/useCameraRecovery';
 
 /** Mounts once per launch, after the records are loaded. */
 export function RootNavigator() {
   const services = useServices();
+  useCameraRecovery();
 
   useEffect(() => {
     void clearOldSharedFiles(services);

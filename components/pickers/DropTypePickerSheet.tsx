@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { saveDropType } from '../../contexts/store/dropTypeThunks';
-import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
+import { useAppSelector } from '../../contexts/store/hooks';
 import { selectDropTypes } from '../../contexts/store/selectors';
 import { NO_TYPE_LABEL } from '../../services/models/labels';
+import { NewDropTypeSheet } from '../settings/NewDropTypeSheet';
 import { ListRow } from '../ui/ListRow';
 import { PickerSheet } from '../ui/PickerSheet';
-import { TextEntrySheet } from '../ui/TextEntrySheet';
 import { SPACING } from '../ui/theme';
 import { DropTypeSuggestions } from './DropTypeSuggestions';
 import { buildPickerOptions } from './pickerOptions';
@@ -19,25 +18,10 @@ export function DropTypePickerSheet({
   ...sheetProps
 }: RecordPickerSheetProps) {
   const { onChange, onDismiss } = sheetProps;
-  const dispatch = useAppDispatch();
   const dropTypes = useAppSelector(selectDropTypes);
   const [isCreating, setIsCreating] = useState(false);
 
-  if (isCreating) {
-    return (
-      <TextEntrySheet
-        title="New type"
-        label="Type name"
-        placeholder="Intercom, clock, display"
-        submitLabel="Create type"
-        onSubmit={async (name) => {
-          const { dropType } = await dispatch(saveDropType(name));
-          onChange(dropType.id);
-        }}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+  if (isCreating) return <NewDropTypeSheet onCreate={onChange} onDismiss={onDismiss} />;
   return (
     <PickerSheet
       {...sheetProps}

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
-import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
-import { createIdf } from '../../contexts/store/idfThunks';
+import { useAppSelector } from '../../contexts/store/hooks';
 import { selectIdfs } from '../../contexts/store/selectors';
 import { NO_IDF_LABEL } from '../../services/models/labels';
+import { NewIdfSheet } from '../idfs/NewIdfSheet';
 import { ListRow } from '../ui/ListRow';
 import { PickerSheet } from '../ui/PickerSheet';
-import { TextEntrySheet } from '../ui/TextEntrySheet';
 import { buildPickerOptions } from './pickerOptions';
 import type { RecordPickerSheetProps } from './pickerProps';
 
@@ -17,26 +16,12 @@ export function IdfPickerSheet({
   excludedId,
   ...sheetProps
 }: RecordPickerSheetProps) {
-  const dispatch = useAppDispatch();
   const { id: projectId } = useProject();
   const idfs = useAppSelector((state) => selectIdfs(state, projectId));
   const [isCreating, setIsCreating] = useState(false);
 
   if (isCreating) {
-    return (
-      <TextEntrySheet
-        title="New IDF"
-        label="IDF name"
-        placeholder="MDF, IDF-1"
-        autoCapitalize="characters"
-        submitLabel="Create IDF"
-        onSubmit={async (name) => {
-          const { idf } = await dispatch(createIdf(projectId, name));
-          sheetProps.onChange(idf.id);
-        }}
-        onDismiss={sheetProps.onDismiss}
-      />
-    );
+    return <NewIdfSheet onCreate={sheetProps.onChange} onDismiss={sheetProps.onDismiss} />;
   }
   return (
     <PickerSheet

@@ -1,20 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import type { Scene } from '../support/scenes';
+import { tapButtons } from '../support/tapButtons';
 
 const DROP_URL = '/projects/northgate/drop';
 
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
 /** A scene of the dialog or sheet that the button `buttonName` opens. */
-function buildOverlayScene(name: string, url: string, buttonName: string | RegExp): Scene {
+function buildOverlayScene(name: string, url: string, buttonName: string): Scene {
   return {
     name,
     url,
     prepare: async (page) => {
-      await tapButton(page, buttonName);
+      await tapButtons(page, buttonName);
       await page.locator('[role=dialog], [role=alertdialog]').first().waitFor();
     },
   };
@@ -48,7 +43,7 @@ export const scenes: Scene[] = [
     url: '/projects/emptyProject/drop/new?data=extreme',
     prepare: async (page) => {
       await page.getByRole('radio', { name: 'Triple' }).tap();
-      await tapButton(page, 'Save');
+      await tapButtons(page, 'Save');
       await page.getByText('Not saved').waitFor();
     },
   },
@@ -56,12 +51,12 @@ export const scenes: Scene[] = [
     name: 'save-failed',
     url: `${DROP_URL}/new?data=sample&fault=write`,
     prepare: async (page) => {
-      await tapButton(page, 'Save');
+      await tapButtons(page, 'Save');
       await page.getByText('Could not save').waitFor();
     },
   },
-  buildOverlayScene('type-picker', '/projects/emptyProject/drop/new?data=extreme', /^Type:/),
-  buildOverlayScene('idf-picker', `${DROP_URL}/new?data=sample`, /^IDF:/),
+  buildOverlayScene('type-picker', '/projects/emptyProject/drop/new?data=extreme', 'Type: No type'),
+  buildOverlayScene('idf-picker', `${DROP_URL}/northgate2A015?data=sample`, 'IDF: IDF-2'),
   buildOverlayScene('delete', `${DROP_URL}/northgate2A015?data=sample`, 'Delete drop'),
   buildOverlayScene('link-photo', `${DROP_URL}/northgate2A015?data=sample`, 'Link photo'),
   buildOverlayScene('save-template', `${DROP_URL}/new?data=sample`, 'Save as template'),
