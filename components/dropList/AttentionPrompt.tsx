@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { addReasonToDrops } from '../../contexts/store/dropThunks';
@@ -32,7 +32,11 @@ export function AttentionPrompt({ drops, onDismiss }: AttentionPromptProps) {
   }
 
   return (
-    <View style={styles.prompt}>
+    <ScrollView
+      style={styles.prompt}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       <View style={styles.header}>
         <Icon name="flag" size={18} color="attention" />
         <AppText variant="secondaryStrong" color="attention" numberOfLines={2} style={styles.title}>
@@ -41,16 +45,13 @@ export function AttentionPrompt({ drops, onDismiss }: AttentionPromptProps) {
         <IconButton icon="close" label="Skip the reason" color="attention" onPress={onDismiss} />
       </View>
       <AttentionReasonChips onSelect={addReason} />
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  prompt: {
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-    backgroundColor: colors.attentionContainer,
-  },
+  prompt: { flexGrow: 0, backgroundColor: colors.attentionContainer },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.md },
   title: { flex: 1 },
 }));

@@ -46,9 +46,8 @@ export const FilterChips = memo(function FilterChips() {
   const chips: ChipItem[] = [
     buildSheetChip('idfIds', 'IDF'),
     buildSheetChip('todoStage', 'To do'),
-    ...statusChips.slice(0, 2),
     buildSheetChip('dropTypeIds', 'Type'),
-    ...statusChips.slice(2),
+    ...statusChips,
   ];
   const closeSheet = () => setSheetName(null);
 

@@ -12,8 +12,14 @@ import { useAppSelector } from '../../contexts/store/hooks';
  */
 export function useDropRows() {
   const { id: projectId } = useProject();
-  // Deferred, so that typing stays ahead of the rows in a large project.
-  const query = useDeferredValue(useAppSelector((state) => selectDropQuery(state, projectId)));
+  const {
+    filters,
+    sort,
+    searchText: typedText,
+  } = useAppSelector((state) => selectDropQuery(state, projectId));
+  // Deferred, so that rendering the rows does not delay typing.
+  const searchText = useDeferredValue(typedText);
+  const query = useMemo(() => ({ searchText, filters, sort }), [searchText, filters, sort]);
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const keepsRows = useIsFocused() || isEditorOpen;
   useFocusEffect(useCallback(() => setIsEditorOpen(false), []));

@@ -65,7 +65,7 @@ export function DropHeading({ drop }: { drop: Drop }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexGrow: 1, flexShrink: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   cableIds: { flexGrow: 1, maxWidth: '100%' },
   descriptionLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
