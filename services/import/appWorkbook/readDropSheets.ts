@@ -55,10 +55,6 @@ function isWithinLimits({ idfName, dropTypeName, location, cableIds }: ExportedV
   );
 }
 
-function readNotes(cell: Cell | undefined): string {
-  return getCellText(cell).replace(/\r\n?/g, '\n');
-}
-
 function readEdits(exported: ImportedDrop, getCell: CellReader, reportWarning: WarningReporter) {
   const edited = { ...exported };
   for (const field of FLAG_FIELDS) {
@@ -77,8 +73,9 @@ function readEdits(exported: ImportedDrop, getCell: CellReader, reportWarning: W
     edited.location = limitLength(location, limits.MAX_LOCATION_LENGTH, 'Location', reportWarning);
   }
 
-  const notes = readNotes(getCell('notes') ?? exported.notes);
-  edited.notes = limitLength(notes, limits.MAX_NOTES_LENGTH, 'The note', reportWarning);
+  const notes = getCellText(getCell('notes') ?? exported.notes);
+  const editedNotes = notes === exported.notes ? notes : notes.replace(/\r\n?/g, '\n');
+  edited.notes = limitLength(editedNotes, limits.MAX_NOTES_LENGTH, 'The note', reportWarning);
   return edited;
 }
 
@@ -109,7 +106,7 @@ function readDropSheet(sheet: Sheet, headerRowIndex: number): DropSheet {
     };
     const recordId = getCellText(getCell('recordId'));
     const values = decodeExportedValues(getCellText(getCell('exportedValues')));
-    const notes = readNotes(getCell('exportedNotes') ?? getCell('notes'));
+    const notes = getCellText(getCell('exportedNotes') ?? getCell('notes'));
 
     if (!recordId) {
       reportWarning('Skipped: it was added after the export. Add new drops with a pull sheet.');

@@ -34,6 +34,16 @@ function detectDelimiter(text: string): string {
   return candidates.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
+/** In `a, "b, c"` papaparse would read the quotation marks as text, and split at the second comma. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!DELIMITERS.includes(delimiter) || !text.includes(`${delimiter} "`)) return text;
+  const spacedCell = new RegExp(
+    `([${delimiter}]) +(?="(?:[^"\\n]|"")*" *(?:[${delimiter}]|$))`,
+    'gm',
+  );
+  return text.replace(spacedCell, '$1');
+}
+
 function unescapeCell(cell: string): string {
   return cell[0] === '=' || cell[0] === "'" ? cell.replace(TEXT_ESCAPE, '$1$2') : cell;
 }
@@ -42,7 +52,8 @@ export function parseDelimitedText(rawText: string): Sheet {
   const fullText = rawText.replace(/\r\n?/g, '\n');
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(fullText) ?? [];
   const text = fullText.slice(separatorLine.length);
-  const { data, errors } = parseRows(text, declaredDelimiter ?? detectDelimiter(text));
+  const delimiter = declaredDelimiter ?? detectDelimiter(text);
+  const { data, errors } = parseRows(removeSpacesBeforeQuotes(text, delimiter), delimiter);
 
   // After a stray quotation mark, the following rows would be read as the text of one cell.
   const [quoteError] = errors;

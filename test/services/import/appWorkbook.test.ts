@@ -1,0 +1,297 @@
+import type { Workbook } from 'exceljs';
+import fc from 'fast-check';
+
+import { generateRecords } from '../../../dev/sampleData/generateRecords';
+import { planWorkbookCopy } from '../../../services/import/appWorkbook/planWorkbookCopy';
+import {
+  isExportOfProject,
+  planWorkbookUpdate,
+} from '../../../services/import/appWorkbook/planWorkbookUpdate';
+import { readDropSheets } from '../../../services/import/appWorkbook/readDropSheets';
+import { listNamedDrops } from '../../../services/import/namedDrops';
+import { readSheets } from '../../../services/import/reading/readSheets';
+import type { Drop } from '../../../services/models/entities';
+import { isEmptyChangeSet } from '../../../services/records/changeSet';
+import { getProjectContents, type Records } from '../../../services/records/records';
+import { getGroupReport, getProjectReport } from '../../../services/reports/reportData';
+import { buildGroupWorkbook } from '../../../services/reports/workbook/groupWorkbook';
+import { buildProjectWorkbook } from '../../../services/reports/workbook/projectWorkbook';
+import { FLAG_FIELDS } from '../../../services/reports/workbookLayout';
+import {
+  buildTestDrop,
+  buildTestDrops,
+  buildTestDropType,
+  buildTestGroup,
+  buildTestIdf,
+  buildTestProject,
+  buildTestRecords,
+  TEST_PROJECT_ID,
+} from '../../support/builders';
+import { editXlsx, setDropSheetCell } from '../../support/importFiles';
+import { applyPlan, IMPORT_CONTEXT } from '../../support/planImports';
+
+const now = new Date(IMPORT_CONTEXT.now);
+const exportProject = (records: Records) =>
+  buildProjectWorkbook(getProjectReport(records, TEST_PROJECT_ID), now);
+const readWorkbook = async (bytes: Uint8Array) => readDropSheets(await readSheets(bytes));
+
+async function copyInto(records: Records, bytes: Uint8Array) {
+  return applyPlan(
+    records,
+    planWorkbookCopy(records, TEST_PROJECT_ID, await readWorkbook(bytes), IMPORT_CONTEXT),
+  );
+}
+
+async function updateFrom(records: Records, bytes: Uint8Array) {
+  return applyPlan(
+    records,
+    planWorkbookUpdate(records, TEST_PROJECT_ID, await readWorkbook(bytes), IMPORT_CONTEXT),
+  );
+}
+
+describe('a returned workbook', () => {
+  const drop = buildTestDrop({ location: 'Lobby', roughPulled: true, notes: 'Line 1\nLine 2' });
+
+  async function importEdits(
+    editWorkbook: (workbook: Workbook) => void,
+    phoneValues: Partial<Drop> = {},
+  ) {
+    const bytes = await editXlsx(
+      await exportProject(buildTestRecords({ drops: [drop] })),
+      editWorkbook,
+    );
+    return updateFrom(buildTestRecords({ drops: [{ ...drop, ...phoneValues }] }), bytes);
+  }
+
+  it('applies edited dropdowns, locations and notes', async () => {
+    const { drops } = await importEdits((workbook) => {
+      setDropSheetCell(workbook, 2, 'roughPulled', 'No');
+      setDropSheetCell(workbook, 2, 'completeOverride', 'yes');
+      setDropSheetCell(workbook, 2, 'location', 214);
+      setDropSheetCell(workbook, 2, 'notes', null);
+    });
+
+    expect(drops).toMatchObject([
+      { roughPulled: false, completeOverride: true, location: '214', notes: '' },
+    ]);
+  });
+
+  it('does not undo later work on the phone with an untouched cell', async () => {
+    const phoneValues = { roughPulled: false, tested: true, location: 'Dock', notes: 'New' };
+    const { drops } = await importEdits(
+      (workbook) => setDropSheetCell(workbook, 2, 'patched', 'Yes'),
+      phoneValues,
+    );
+
+    expect(drops).toMatchObject([{ ...phoneValues, patched: true }]);
+  });
+
+  it('keeps and lists a value that changed on both sides', async () => {
+    const { drops, plan } = await importEdits(
+      (workbook) => setDropSheetCell(workbook, 2, 'location', 'Office'),
+      { location: 'Dock' },
+    );
+
+    expect(drops[0]?.location).toBe('Dock');
+    expect(plan.conflicts).toEqual([
+      { subject: 'C-001', detail: 'Location stays “Dock”. The workbook has “Office”.' },
+    ]);
+  });
+
+  it('takes rewritten line breaks for no edit', async () => {
+    const { plan } = await importEdits((workbook) =>
+      setDropSheetCell(workbook, 2, 'notes', 'Line 1\r\nLine 2'),
+    );
+
+    expect(isEmptyChangeSet(plan.changeSet)).toBe(true);
+  });
+
+  it('finds its columns after the office inserted a column and a title', async () => {
+    const { drops } = await importEdits((workbook) => {
+      setDropSheetCell(workbook, 2, 'tested', 'Yes');
+      workbook.worksheets[0]?.spliceColumns(1, 0, ['Invoice', '1042']);
+      workbook.worksheets[0]?.insertRow(1, ['Week 11']);
+    });
+
+    expect(drops[0]?.tested).toBe(true);
+  });
+
+  it.each([
+    ['an unclear mark', 'roughPulled', 'maybe', 'not a clear yes or no'],
+    ['a row sorted without its hidden cells', 'cableIds', 'C-002', 'sorted without'],
+    ['changed hidden values', 'exportedValues', '[]', 'hidden cells were changed'],
+    ['a row without a record ID', 'recordId', null, 'added after the export'],
+    ['a drop that the phone lacks', 'recordId', 'other', 'not on this phone'],
+  ] as const)('reports %s and changes nothing', async (_name, column, value, expectedMessage) => {
+    const { drops, plan } = await importEdits((workbook) =>
+      setDropSheetCell(workbook, 2, column, value),
+    );
+
+    expect(drops).toEqual([drop]);
+    expect(plan.warnings[0]?.message).toContain(expectedMessage);
+  });
+
+  it('is refused when it has a newer format', async () => {
+    const marker = 'Cable Pull Tracker record ID (format 2)';
+
+    await expect(
+      importEdits((workbook) => setDropSheetCell(workbook, 1, 'recordId', marker)),
+    ).rejects.toThrow('newer version');
+  });
+});
+
+describe('a returned group workbook', () => {
+  const group = buildTestGroup();
+
+  async function importGroupEdits(isAnnexArchived: boolean) {
+    const records = buildTestRecords({
+      groups: [group],
+      projects: [
+        buildTestProject({ name: 'Main', groupId: group.id }),
+        buildTestProject({
+          id: 'annex',
+          name: 'Annex',
+          groupId: group.id,
+          archived: isAnnexArchived,
+        }),
+      ],
+      drops: [buildTestDrop(), buildTestDrop({ projectId: 'annex' })],
+    });
+    const bytes = await editXlsx(
+      await buildGroupWorkbook(getGroupReport(records, group.id, true), now),
+      (workbook) => {
+        setDropSheetCell(workbook, 2, 'tested', 'Yes', 'Main');
+        setDropSheetCell(workbook, 2, 'patched', 'Yes', 'Annex');
+      },
+    );
+    const result = await updateFrom(records, bytes);
+    return { ...result, annexDrops: getProjectContents(result.records, 'annex').drops };
+  }
+
+  it('updates each project from its own sheet', async () => {
+    const { drops, annexDrops } = await importGroupEdits(false);
+
+    expect(drops).toMatchObject([{ tested: true, patched: false }]);
+    expect(annexDrops).toMatchObject([{ tested: false, patched: true }]);
+  });
+
+  it('reports the sheet of an archived project and leaves it alone', async () => {
+    const { annexDrops, plan } = await importGroupEdits(true);
+
+    expect(annexDrops).toMatchObject([{ patched: false }]);
+    expect(plan.warnings[0]?.message).toContain('“Annex” is archived');
+  });
+});
+
+describe('a workbook of another project', () => {
+  it('is not taken for an export of this project', async () => {
+    const dropSheets = await readWorkbook(
+      await exportProject(buildTestRecords({ drops: buildTestDrops(1) })),
+    );
+
+    expect(
+      isExportOfProject(
+        buildTestRecords({ drops: buildTestDrops(1) }),
+        TEST_PROJECT_ID,
+        dropSheets,
+      ),
+    ).toBe(false);
+  });
+
+  it('adds nothing the second time, also with conflicting drops', async () => {
+    const bytes = await exportProject(
+      buildTestRecords({ drops: [buildTestDrop(), buildTestDrop()] }),
+    );
+    const { records } = await copyInto(buildTestRecords(), bytes);
+
+    expect((await copyInto(records, bytes)).drops).toHaveLength(2);
+  });
+
+  it('fits the size limits with 5,000 drops', async () => {
+    const bytes = await exportProject(generateRecords([5000], now));
+
+    expect((await copyInto(buildTestRecords(), bytes)).drops).toHaveLength(5000);
+  }, 120_000);
+
+  it('gives an empty project the same drops as the exported one', async () => {
+    const awkwardTexts = [
+      '001',
+      '1-2',
+      '=A1',
+      'D1, D2',
+      '214A',
+      '214B',
+      'No IDF',
+      'Total',
+      '_x0041_',
+      'a  b',
+      'a\nb',
+      'a\r\nb',
+      '<b>&amp;',
+    ];
+    const createTextArbitrary = (maxLength: number) =>
+      fc
+        .oneof(
+          fc.constantFrom(...awkwardTexts),
+          fc.string({ unit: 'binary', maxLength: maxLength / 2 }),
+          fc.string({ unit: 'binary-ascii', maxLength }),
+        )
+        .map((text) => text.trim());
+    const createNameArbitrary = (maxLength: number) =>
+      createTextArbitrary(maxLength).filter(Boolean);
+    const namesArbitrary = fc.uniqueArray(createNameArbitrary(40), {
+      maxLength: 3,
+      selector: (name) => name.toLowerCase(),
+    });
+    const dropArbitrary = fc.record({
+      cableIds: fc.array(createNameArbitrary(30), { minLength: 1, maxLength: 4 }),
+      location: createTextArbitrary(60),
+      notes: createTextArbitrary(200),
+      ...Object.fromEntries(FLAG_FIELDS.map((field) => [field, fc.boolean()])),
+    });
+    const rowsArbitrary = fc.array(fc.tuple(dropArbitrary, fc.nat(3), fc.nat(3)), {
+      maxLength: 12,
+    });
+    const describeDrops = (records: Records) =>
+      listNamedDrops(records, TEST_PROJECT_ID)
+        .map(({ drop, idfName, dropTypeName }) =>
+          JSON.stringify([
+            idfName,
+            dropTypeName,
+            drop.cableIds,
+            drop.location,
+            drop.notes,
+            FLAG_FIELDS.map((field) => drop[field]),
+          ]),
+        )
+        .sort();
+
+    await fc.assert(
+      fc.asyncProperty(
+        namesArbitrary,
+        namesArbitrary,
+        rowsArbitrary,
+        async (idfNames, typeNames, rows) => {
+          const idfs = idfNames.map((name, sortOrder) => buildTestIdf({ name, sortOrder }));
+          const dropTypes = typeNames.map((name) => buildTestDropType({ name }));
+          const drops = rows.map(([values, idfIndex, typeIndex]) =>
+            buildTestDrop({
+              ...values,
+              idfId: idfs[idfIndex]?.id ?? null,
+              dropTypeId: dropTypes[typeIndex]?.id ?? null,
+            }),
+          );
+          const exportedRecords = buildTestRecords({ idfs, dropTypes, drops });
+
+          const { records } = await copyInto(
+            buildTestRecords(),
+            await exportProject(exportedRecords),
+          );
+
+          expect(describeDrops(records)).toEqual(describeDrops(exportedRecords));
+        },
+      ),
+      { seed: 7, numRuns: 60 },
+    );
+  }, 120_000);
+});
