@@ -1,5 +1,11 @@
 import { Image } from 'react-native';
 
 export function AppLogo({ size }: { size: number }) {
-  return <Image source={require('../../assets/logo.png')} aria-hidden style={{ width: size, height: size }} />;
+  return (
+    <Image
+      source={require('../../assets/logo.png')}
+      aria-hidden
+      style={{ width: size, height: size }}
+    />
+  );
 }

@@ -53,12 +53,14 @@ export function ConfirmDialog({
                 busy={isPending}
                 onPress={() => runAction(async () => onConfirm())}
               />
-              {cancelLabel !== null && (<AppButton
-                variant="text"
-                label={cancelLabel}
-                disabled={isPending}
-                onPress={onDismiss}
-              />)}
+              {cancelLabel !== null && (
+                <AppButton
+                  variant="text"
+                  label={cancelLabel}
+                  disabled={isPending}
+                  onPress={onDismiss}
+                />
+              )}
             </View>
           </ScrollView>
         </View>
