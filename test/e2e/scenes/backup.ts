@@ -39,7 +39,7 @@ async function listSnapshotsAfterDeletion(page: Page): Promise<void> {
   await takeAutomaticSnapshot(page);
   await openApp(page, '/projects/northgate');
   await findButton(page, 'Project menu').tap();
-  await page.getByRole('menuitem', { name: /Delete/ }).tap();
+  await findButton(page, 'Delete project').tap();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete project' }).tap();
   await waitForText(page, /^Deleted/);
   await openApp(page, '/snapshots');
