@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
@@ -15,6 +16,7 @@ const INITIAL_PROGRESS: ExportProgress = { message: 'Getting ready', fraction: 0
 interface Attempt {
   requestKey: string;
   records: Records;
+  date: Date;
   file?: ExportFile;
 }
 
@@ -22,7 +24,7 @@ interface Attempt {
 export function useExport(request: ExportRequest) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const { clock, sharing } = useServices();
   const records = useAppSelector(selectRecords);
   const { runAction, isPending, errorMessage } = useAsyncAction();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
@@ -35,10 +37,11 @@ export function useExport(request: ExportRequest) {
     });
 
   const exportAndShare = async () => {
-    setAttempt({ requestKey, records });
+    const newAttempt = { requestKey, records, date: clock.now() };
+    setAttempt(newAttempt);
     setProgress(INITIAL_PROGRESS);
     const file = await dispatch(createExport(request, setProgress));
-    setAttempt({ requestKey, records, file });
+    setAttempt({ ...newAttempt, file });
     // On another screen the sheet would interrupt the user's work. The file waits here instead.
     if (navigation.isFocused()) await shareFile(file);
   };
@@ -46,12 +49,19 @@ export function useExport(request: ExportRequest) {
   // After an edit or a change of options, the last file is no longer what the screen describes.
   const isSameRequest = attempt?.requestKey === requestKey;
   const file = isSameRequest && attempt.records === records ? attempt.file : undefined;
+
+  const startExport = () => {
+    // A file that failed to share may have left the cache, and one from yesterday has an old date.
+    const isReusable = attempt && !errorMessage && isSameDay(attempt.date, clock.now());
+    runAction(file && isReusable ? () => shareFile(file) : exportAndShare);
+  };
+
   return {
     progress: isPending && !attempt?.file ? progress : null,
     isPending,
     errorMessage: isSameRequest ? errorMessage : null,
     file,
-    startExport: () => runAction(file ? () => shareFile(file) : exportAndShare),
+    startExport,
   };
 }
 

@@ -2,8 +2,11 @@ import { format } from 'date-fns/format';
 
 import { truncateText } from '../text/truncateText';
 
-/** At three UTF-8 bytes a character, this leaves room in a 255-byte name for the date. */
-const MAX_NAME_LENGTH = 60;
+// A file name holds 255 UTF-8 bytes, including the description and the date.
+const MAX_NAME_LENGTH = 80;
+const MAX_THREE_BYTE_NAME_LENGTH = 60;
+const THREE_BYTE_CHARACTER = /[\u0800-\uffff]/;
+
 const FALLBACK_NAME = 'Export';
 
 /** Characters that a file system or a URI reserves, controls, and direction overrides. */
@@ -28,7 +31,10 @@ export function buildFileName({ name, description, date, extension }: FileNamePa
     .replace(LONE_SURROGATES, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[ .]+/, '');
-  const safeName = truncateText(cleanName, MAX_NAME_LENGTH).trim() || FALLBACK_NAME;
+  const maxLength = THREE_BYTE_CHARACTER.test(cleanName)
+    ? MAX_THREE_BYTE_NAME_LENGTH
+    : MAX_NAME_LENGTH;
+  const safeName = truncateText(cleanName, maxLength).trim() || FALLBACK_NAME;
   const parts = [safeName, description, format(date, 'yyyy-MM-dd')];
   return `${parts.filter(Boolean).join(' ')}.${extension}`;
 }

@@ -18,7 +18,7 @@ import {
 } from './pageLayout';
 import { prependTitle, type Block, type BlockGroup } from './paginate';
 import { buildSectionTitle, buildTable, type Column } from './tables';
-import { wrapList, wrapText } from './wrapText';
+import { wrapList, wrapText } from '../wrapText';
 
 /** Holds a cable ID of the greatest length, with its comma, on one line. */
 const CABLE_ID_WIDTH = 210;

@@ -1,4 +1,5 @@
 import type { PaperSize } from '../paperSize';
+import type { TextStyle } from '../wrapText';
 
 /**
  * In CSS pixels. Android lays a Letter page out 816 px wide and iOS 765 px wide, and both shrink
@@ -17,6 +18,7 @@ export const TABLE_TITLE_HEIGHT = 40;
 export const TABLE_TITLE_LINE_HEIGHT = 16;
 export const COLUMN_HEADER_HEIGHT = 22;
 
+// The page breaks no line itself. `wrapText` does, so a row's height is exact in any font.
 export const LINE_HEIGHT = 14;
 export const CELL_PADDING_X = 6;
 export const CELL_PADDING_Y = 3;
@@ -32,11 +34,6 @@ export const STAGE_CARDS_HEIGHT = 92;
 export const PHOTO_WIDTH = 356;
 export const PHOTO_HEIGHT = 224;
 export const PHOTO_ROW_SPACING = 18;
-
-export interface TextStyle {
-  fontSize: number;
-  font: 'regular' | 'bold' | 'monospace';
-}
 
 export const TITLE_TEXT: TextStyle = { fontSize: 26, font: 'bold' };
 export const CLIENT_TEXT: TextStyle = { fontSize: 14, font: 'regular' };

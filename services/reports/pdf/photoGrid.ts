@@ -12,7 +12,7 @@ import {
 import type { Block, BlockGroup } from './paginate';
 import type { ReportPhoto, ReportPhotos } from './reportPhotos';
 import { buildSectionTitle } from './tables';
-import { wrapList, wrapText } from './wrapText';
+import { wrapList, wrapText } from '../wrapText';
 
 const PHOTOS_PER_ROW = 2;
 

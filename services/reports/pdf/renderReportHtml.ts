@@ -10,7 +10,7 @@ import { buildPhotoGrid } from './photoGrid';
 import { buildReportCss } from './reportCss';
 import type { ReportPhotos } from './reportPhotos';
 import { renderSummaryPages } from './summaryPages';
-import { fitOnOneLine } from './wrapText';
+import { fitOnOneLine } from '../wrapText';
 
 const FOOTER_NAME_WIDTH = 460;
 

@@ -16,7 +16,7 @@ import {
   TITLE_TEXT,
 } from './pageLayout';
 import { joinBlocks, type Block } from './paginate';
-import { wrapText } from './wrapText';
+import { wrapText } from '../wrapText';
 
 /** The rest of the band is for the completion. */
 const TITLE_WIDTH = 500;

@@ -10,7 +10,7 @@ import { BODY_TEXT, CONTENT_WIDTH, getRowHeight, getTextWidth } from './pageLayo
 import { paginate, prependTitle, type Block } from './paginate';
 import { buildSummaryHeader } from './summaryHeader';
 import { buildTable, type Column } from './tables';
-import { wrapText } from './wrapText';
+import { wrapText } from '../wrapText';
 
 const NUMBER_COLUMNS: Column[] = [
   { header: 'Drops', width: 50, align: 'right' },

@@ -7,7 +7,7 @@ import {
   TABLE_TITLE_TEXT,
 } from './pageLayout';
 import { joinBlocks, type Block, type BlockGroup } from './paginate';
-import { wrapText } from './wrapText';
+import { wrapText } from '../wrapText';
 
 /** The rest of the line is for the detail. */
 const TABLE_TITLE_WIDTH = 480;

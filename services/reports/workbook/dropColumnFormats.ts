@@ -1,5 +1,3 @@
-import type { Column } from 'exceljs';
-
 import type { ProjectReport } from '../reportData';
 import { DROP_SHEET_COLUMNS, type DropSheetColumn } from '../workbookLayout';
 import { CELL_STYLES, type CellStyle } from './cellStyles';
@@ -14,7 +12,9 @@ interface ColumnFormat {
 /** Longer names wrap. A cable ID never does. */
 const MAX_NAME_WIDTH = 24;
 const CELL_INDENT_WIDTH = 3;
-const MONOSPACE_CHARACTER_WIDTH = 1.2;
+const NAME_CHARACTER_WIDTH = 1.1;
+const MONOSPACE_CHARACTER_WIDTH = 1.15;
+const MAX_CABLE_ID_LINE_LENGTH = 34;
 
 /** A row is at most 409 points high, so a longer note needs a wider column to show in full. */
 const MAX_NOTE_LINE_COUNT = 28;
@@ -33,7 +33,7 @@ export const COLUMN_FORMATS: Record<DropSheetColumn, ColumnFormat> = {
   idf: createLeftFormat(8, CELL_STYLES.text),
   dropType: createLeftFormat(10, CELL_STYLES.text),
   location: createLeftFormat(16, CELL_STYLES.editableText),
-  cableIds: createLeftFormat(21, CELL_STYLES.cableIds),
+  cableIds: createLeftFormat(14, CELL_STYLES.cableIds),
   cableCount: createCenteredFormat(8, CELL_STYLES.centered),
   roughPulled: createCenteredFormat(8, CELL_STYLES.editableFlag),
   terminated: createCenteredFormat(12, CELL_STYLES.editableFlag),
@@ -51,24 +51,35 @@ export const COLUMN_FORMATS: Record<DropSheetColumn, ColumnFormat> = {
   dropTypeKey: HIDDEN_FORMAT,
 };
 
+/** A long list gets a line per ID, because automatic wrapping would break an ID at its hyphen. */
+export function joinCableIds(cableIds: readonly string[]): string {
+  const line = cableIds.join(', ');
+  return line.length <= MAX_CABLE_ID_LINE_LENGTH ? line : cableIds.join(',\n');
+}
+
 function getMaxLength(texts: readonly string[]): number {
   return texts.reduce((maxLength, text) => Math.max(maxLength, text.length), 0);
 }
 
 function getNameWidth(names: readonly string[]): number {
-  return Math.min(getMaxLength(names) + CELL_INDENT_WIDTH, MAX_NAME_WIDTH);
+  return Math.min(
+    Math.ceil(getMaxLength(names) * NAME_CHARACTER_WIDTH) + CELL_INDENT_WIDTH,
+    MAX_NAME_WIDTH,
+  );
 }
 
 /** The column definitions of a drop sheet, with the text columns fitted to `report`. */
-export function buildColumns({ idfSections, typeSections }: ProjectReport): Partial<Column>[] {
+export function buildColumns({ idfSections, typeSections }: ProjectReport) {
   const drops = idfSections.flatMap((section) => section.drops);
-  const cableIdLength = getMaxLength(drops.flatMap((drop) => drop.cableIds));
+  const cableIdLength = getMaxLength(
+    drops.flatMap((drop) => joinCableIds(drop.cableIds).split('\n')),
+  );
   const notesLength = getMaxLength(drops.map((drop) => drop.notes));
   const contentWidths: Partial<Record<DropSheetColumn, number>> = {
     idf: getNameWidth(idfSections.map(({ name }) => name)),
     dropType: getNameWidth(typeSections.map(({ name }) => name)),
     location: getNameWidth(drops.map((drop) => drop.location)),
-    cableIds: Math.ceil((cableIdLength + 1) * MONOSPACE_CHARACTER_WIDTH) + CELL_INDENT_WIDTH,
+    cableIds: Math.ceil(cableIdLength * MONOSPACE_CHARACTER_WIDTH) + CELL_INDENT_WIDTH,
     notes: Math.ceil(notesLength / MAX_NOTE_LINE_COUNT),
   };
   return DROP_SHEET_COLUMNS.map((column) => ({

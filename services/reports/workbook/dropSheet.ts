@@ -14,7 +14,8 @@ import {
 } from '../workbookLayout';
 import { HIGHLIGHTS, type CellStyle } from './cellStyles';
 import { escapeCellText } from './cellText';
-import { buildColumns, COLUMN_FORMATS } from './dropColumnFormats';
+import { buildColumns, COLUMN_FORMATS, joinCableIds } from './dropColumnFormats';
+import { countCellLines, getRowHeight } from './rowHeight';
 import { addHighlight, getColumnLetter, setHeaderRow, writeRow } from './sheetSetup';
 
 export const FIRST_DROP_ROW = 2;
@@ -22,6 +23,8 @@ export const FIRST_DROP_ROW = 2;
 export const COLUMN_LETTERS = Object.fromEntries(
   DROP_SHEET_COLUMNS.map((column, index) => [column, getColumnLetter(index)]),
 ) as Record<DropSheetColumn, string>;
+
+const WRAPPED_COLUMNS = ['idf', 'dropType', 'location', 'notes'] as const;
 
 const YES_NO_VALIDATION: DataValidation = {
   type: 'list',
@@ -55,20 +58,20 @@ function buildCompleteFormula(rowNumber: number): string {
   return `IF(OR(${completeOverride}${rowNumber}="${YES}",${hasAllStages}),"${YES}","${NO}")`;
 }
 
-function writeDropRows(sheet: Worksheet, report: ProjectReport): void {
+/** The cell values of each drop's row, in the order of `DROP_SHEET_COLUMNS`. */
+export function buildDropRows(report: ProjectReport): CellValue[][] {
   const typeKeys = new Map(report.typeSections.map(({ id }, index) => [id, getSectionKey(index)]));
-  let rowNumber = FIRST_DROP_ROW;
-
-  report.idfSections.forEach((section, sectionIndex) => {
+  const rows: CellValue[][] = [];
+  for (const [sectionIndex, section] of report.idfSections.entries()) {
     const idfName = section.id === null ? null : section.name;
-    const getValues = (drop: Drop): Record<DropSheetColumn, CellValue> => {
+    for (const drop of section.drops) {
       const dropTypeName = report.getTypeName(drop);
       const notes = escapeCellText(drop.notes) || null;
-      return {
+      const values: Record<DropSheetColumn, CellValue> = {
         idf: escapeCellText(section.name),
         dropType: escapeCellText(dropTypeName ?? NO_TYPE_LABEL),
         location: escapeCellText(drop.location) || null,
-        cableIds: escapeCellText(drop.cableIds.join(', ')),
+        cableIds: escapeCellText(joinCableIds(drop.cableIds)),
         cableCount: drop.size,
         roughPulled: formatFlag(drop.roughPulled),
         terminated: formatFlag(drop.terminated),
@@ -77,7 +80,7 @@ function writeDropRows(sheet: Worksheet, report: ProjectReport): void {
         completeOverride: formatFlag(drop.completeOverride),
         attention: formatFlag(drop.attention),
         complete: {
-          formula: buildCompleteFormula(rowNumber),
+          formula: buildCompleteFormula(FIRST_DROP_ROW + rows.length),
           result: formatFlag(isComplete(drop)),
         },
         notes,
@@ -88,15 +91,23 @@ function writeDropRows(sheet: Worksheet, report: ProjectReport): void {
         idfKey: getSectionKey(sectionIndex),
         dropTypeKey: typeKeys.get(drop.dropTypeId),
       };
-    };
-    for (const drop of section.drops) {
-      const values = getValues(drop);
-      const cells = DROP_SHEET_COLUMNS.map((column) => ({
-        value: values[column],
-        style: COLUMN_FORMATS[column].style,
-      }));
-      writeRow(sheet, rowNumber++, cells);
+      rows.push(DROP_SHEET_COLUMNS.map((column) => values[column]));
     }
+  }
+  return rows;
+}
+
+function writeDropRows(sheet: Worksheet, report: ProjectReport): void {
+  const styles = DROP_SHEET_COLUMNS.map((column) => COLUMN_FORMATS[column].style);
+  buildDropRows(report).forEach((values, rowIndex) => {
+    const cells = styles.map((style, columnIndex) => ({ value: values[columnIndex], style }));
+    const row = writeRow(sheet, FIRST_DROP_ROW + rowIndex, cells);
+    const lineCount = Math.max(
+      row.getCell(COLUMN_LETTERS.cableIds).text.split('\n').length,
+      ...WRAPPED_COLUMNS.map((column) => countCellLines(row.getCell(COLUMN_LETTERS[column]))),
+    );
+    // A row of one line keeps its automatic height, and so grows when the office types a note.
+    if (lineCount > 1) row.height = getRowHeight(lineCount);
   });
 }
 

@@ -12,6 +12,7 @@ import {
   type CellStyle,
 } from './cellStyles';
 import { escapeCellText } from './cellText';
+import { countCellLines, getRowHeight } from './rowHeight';
 import { addHighlight, getColumnLetter, writeRow, type StyledCell } from './sheetSetup';
 import {
   buildMeasureFormula,
@@ -35,9 +36,8 @@ const NUMBER_HEADERS: Record<NumberColumn, string> = {
 };
 
 const NUMBER_COLUMN_WIDTH = 12;
-const LABEL_COLUMN_WIDTH = 32;
-export const TABLE_ROW_HEIGHT = 20;
-const LINE_HEIGHT = 13;
+const LABEL_COLUMN_WIDTH = 34;
+export const TABLE_ROW_HEIGHT = getRowHeight(1);
 
 export const COUNT_STYLE: CellStyle = { ...CELL_STYLES.number, numFmt: COUNT_FORMAT };
 export const PERCENT_STYLE: CellStyle = { ...CELL_STYLES.number, numFmt: PERCENT_FORMAT };
@@ -57,13 +57,6 @@ export interface StatsTable {
 
 /** Returns the cell of the totals row that holds `measure`. */
 export type TotalCellGetter = (measure: Measure) => CountCell;
-
-/** A fixed height turns off the automatic one, so it must allow for labels that wrap. */
-function getRowHeight(labels: readonly string[]): number {
-  const longestLength = Math.max(1, ...labels.map((label) => label.length));
-  const lineCount = Math.ceil(longestLength / (LABEL_COLUMN_WIDTH - 4));
-  return TABLE_ROW_HEIGHT + (lineCount - 1) * LINE_HEIGHT;
-}
 
 /** Writes a header, a row of formulas per item and a totals row, and sets the column widths. */
 export function writeStatsTable(
@@ -116,7 +109,11 @@ export function writeStatsTable(
   rows.forEach((row, index) => {
     const rowNumber = headerRowNumber + index + 1;
     const cells = buildCells(rowNumber, row, (measure) => buildMeasureFormula(row.range, measure));
-    writeRow(sheet, rowNumber, cells).height = getRowHeight(row.labels);
+    const sheetRow = writeRow(sheet, rowNumber, cells);
+    const lineCounts = labelHeaders.map((_header, column) =>
+      countCellLines(sheetRow.getCell(column + 1)),
+    );
+    sheetRow.height = getRowHeight(Math.max(...lineCounts));
   });
 
   // In a table without rows the sum is over the header, whose text counts as 0.

@@ -1,7 +1,10 @@
-import type { TextStyle } from './pageLayout';
+// Text cannot be measured without rendering it, so lines are broken by an upper bound of its width.
 
-// Pagination cannot measure text. So lines are broken here, by an upper bound of their width, and
-// the page forbids any other break. A row's height is then exact, whichever font the phone has.
+export interface TextStyle {
+  /** In CSS pixels. */
+  fontSize: number;
+  font: 'regular' | 'bold' | 'monospace';
+}
 
 /** Upper bounds in em for Helvetica, Arial and Roboto. Any other ASCII character takes the last. */
 const ASCII_WIDTHS: [RegExp, number][] = [
@@ -82,8 +85,11 @@ function splitWords(text: string): string[] {
 
 /** Breaks `text` into lines of at most `maxWidth` pixels. Each run of whitespace is one space. */
 export function wrapText(text: string, maxWidth: number, style: TextStyle): string[] {
+  const words = splitWords(text);
+  const singleLine = words.join(' ');
+  if (singleLine !== '' && measureText(singleLine, style) <= maxWidth) return [singleLine];
   const maxWordWidth = Math.min(maxWidth, MAX_UNBROKEN_WORD_WIDTH * style.fontSize);
-  return fillLines(splitWords(text), maxWidth, maxWordWidth, style);
+  return fillLines(words, maxWidth, maxWordWidth, style);
 }
 
 /** Lists `items` with commas, and breaks an item only when it is wider than a line. */
