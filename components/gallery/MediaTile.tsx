@@ -23,16 +23,16 @@ interface MediaTileProps extends Pick<
 /** `children` lie over the thumbnail. */
 export function MediaTile({ item, detail, children, ...props }: PropsWithChildren<MediaTileProps>) {
   const addedDay = formatDay(item.createdAt, useServices().clock.now());
-  const subtitle = detail ?? `Added ${addedDay}`;
+  const spokenDetail = detail ?? `Added ${addedDay}`;
   const title = getMediaTitle(item);
   return (
-    <Touchable {...props} label={`${title}, ${subtitle}`} style={styles.tile}>
+    <Touchable {...props} label={`${title}, ${spokenDetail}`} style={styles.tile}>
       <MediaThumbnail item={item} style={styles.thumbnail} />
-      <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
+      <AppText variant="captionStrong" numberOfLines={2} style={styles.text}>
         {title}
       </AppText>
       <AppText variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
-        {subtitle}
+        {detail ?? addedDay.charAt(0).toUpperCase() + addedDay.slice(1)}
       </AppText>
       {children}
     </Touchable>

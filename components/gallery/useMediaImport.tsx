@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -46,6 +46,14 @@ export function useMediaImport() {
   const [progress, setProgress] = useState<{ label: string; fraction?: number } | null>(null);
   const [deniedRequest, setDeniedRequest] = useState<ImportRequest | null>(null);
   const [failure, setFailure] = useState<(ImportFailure & { request: ImportRequest }) | null>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function buildTarget({ kind = 'photo', caption, dropIds }: ImportRequest): MediaTarget {
     return { projectId, kind, caption, dropIds };
@@ -82,6 +90,8 @@ export function useMediaImport() {
       }
     }
     if (messages.length === 0) return;
+    // The user left the screen, so only a toast can report the failure.
+    if (!isMountedRef.current) throw new UserError(messages[0]);
     setFailure({ request, messages, unsavedFiles, addedCount, totalCount: files.length });
   }
 

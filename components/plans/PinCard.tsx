@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -39,6 +39,8 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
   const photos = useAppSelector((state) => selectLinkedPhotos(state, projectId, drop.id));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const cableLabel = formatCableIds(drop.cableIds);
+  const photoLabel = formatCount(photos.length, 'photo');
+  const statusText = drop.notes || `Updated ${formatDayAndTime(drop.updatedAt, clock.now())}`;
 
   const menuItems: MenuItem[] = [
     { icon: 'cursor-move', title: 'Move pin', disabled: archived, onPress: onMove },
@@ -55,7 +57,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
   if (latestPhoto) {
     menuItems.unshift({
       icon: 'image-multiple-outline',
-      title: `View ${formatCount(photos.length, 'photo')}`,
+      title: `View ${photoLabel}`,
       onPress: () =>
         router.push(`/projects/${projectId}/media/${latestPhoto.id}?dropId=${drop.id}`),
     });
@@ -63,7 +65,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
 
   return (
     <ViewerPanel overlapsImage>
-      <View style={styles.heading}>
+      <ScrollView style={styles.headingFrame} contentContainerStyle={styles.heading}>
         <DropHeading drop={drop} />
         <IconButton
           icon="camera-outline"
@@ -76,7 +78,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
           label={`${archived ? 'View' : 'Edit'} ${cableLabel}`}
           onPress={() => router.push(`/projects/${projectId}/drop/${drop.id}`)}
         />
-      </View>
+      </ScrollView>
       <View style={styles.stages}>
         <StageButtons
           values={drop}
@@ -89,12 +91,12 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
         />
       </View>
       <View style={styles.statusRow}>
-        <UndoLine style={styles.status}>
-          {mediaImport.progress ? (
-            <View style={styles.status}>
-              <TaskProgress {...mediaImport.progress} />
-            </View>
-          ) : (
+        {mediaImport.progress ? (
+          <View style={styles.progress}>
+            <TaskProgress {...mediaImport.progress} />
+          </View>
+        ) : (
+          <UndoLine style={styles.status}>
             <AppText
               variant="caption"
               color="onSurfaceVariant"
@@ -102,10 +104,10 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.status}
             >
-              {drop.notes || `Updated ${formatDayAndTime(drop.updatedAt, clock.now())}`}
+              {photos.length > 0 ? `${photoLabel} · ${statusText}` : statusText}
             </AppText>
-          )}
-        </UndoLine>
+          </UndoLine>
+        )}
         <IconButton icon="dots-horizontal" label="Pin menu" onPress={() => setIsMenuOpen(true)} />
       </View>
       {isMenuOpen && (
@@ -116,14 +118,16 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
 }
 
 const styles = StyleSheet.create({
+  // Four long cable IDs scroll here, so that the card leaves the plan in view.
+  headingFrame: { flexGrow: 0, maxHeight: 160, marginBottom: SPACING.sm },
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    paddingBottom: SPACING.sm,
   },
   stages: { paddingHorizontal: SPACING.lg },
   statusRow: { flexDirection: 'row', paddingRight: SPACING.xs },
   status: { flex: 1 },
+  progress: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.lg },
 });

@@ -60,6 +60,7 @@ const PlanPin = memo(function PlanPin({
       onAccessibilityAction={() => onActivate(drop.id)}
       style={[
         styles.pin,
+        status === 'attention' && styles.attentionPin,
         isSelected && styles.selectedPin,
         {
           left: `${drop.pin.x * 100}%`,
@@ -78,5 +79,6 @@ const PlanPin = memo(function PlanPin({
 
 const styles = StyleSheet.create({
   pin: { position: 'absolute', pointerEvents: 'none' },
-  selectedPin: { zIndex: 1 },
+  attentionPin: { zIndex: 1 },
+  selectedPin: { zIndex: 2 },
 });

@@ -6,7 +6,7 @@ import { useProject } from '../../contexts/ProjectContext';
 import { useAppSelector } from '../../contexts/store/hooks';
 import { selectDropTypes, selectIdfs } from '../../contexts/store/selectors';
 import { formatCableIds } from '../../services/drops/cableIds';
-import { filterDrops, type DropQuery } from '../../services/media/dropQuery';
+import { filterDrops, type PickerQuery } from '../../services/media/pickerQuery';
 import type { Drop } from '../../services/models/entities';
 import { NO_IDF_LABEL } from '../../services/models/labels';
 import { DropHeading, useDropHint } from '../drops/DropHeading';
@@ -19,7 +19,7 @@ import { SearchField } from '../ui/SearchField';
 import { SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
-const EMPTY_QUERY: DropQuery = { searchText: '' };
+const EMPTY_QUERY: PickerQuery = { searchText: '' };
 
 interface DropPickerProps {
   /** In the order to show. */
@@ -28,7 +28,7 @@ interface DropPickerProps {
   emptyState: { title: string; message: string };
   /** Makes the rows checkboxes. */
   checkedIds?: readonly string[];
-  onSelect: (drop: Drop, query: DropQuery) => void;
+  onSelect: (drop: Drop, query: PickerQuery) => void;
 }
 
 /** A list of drops with search and an IDF filter, for a sheet with the `fill` layout. */

@@ -1,13 +1,13 @@
 import { getCableSortKey } from '../drops/cableIds';
 import type { Drop, DropType } from '../models/entities';
 import { compareKeys } from '../text/naturalOrder';
-import { filterDrops, type DropQuery } from './dropQuery';
+import { filterDrops, type PickerQuery } from './pickerQuery';
 
 type QueuePosition = Pick<Drop, 'id' | 'cableIds'>;
 
 /** The unpinned drops that match `query`, in natural order from `start`, then those before it. */
 export interface PinQueue {
-  query: DropQuery;
+  query: PickerQuery;
   start?: QueuePosition;
 }
 

@@ -6,6 +6,7 @@ import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { pinchBy, swipeBy } from './support/gestures';
 import { openApp, waitUntilIdle } from './support/navigation';
+import { tapButtons } from './support/tapButtons';
 
 const PLAN_PATH = path.join(__dirname, '../../dev/sampleData/images/floorPlan.png');
 const PLAN_URL = '/projects/northgate/media/level2Plan';
@@ -29,11 +30,9 @@ async function measurePin(pin: Locator) {
 
 test('a plan is added, 24 taps pin 24 drops, and a pin opens its card', async ({ page }) => {
   await openApp(page, '/projects/depot/gallery?data=sample');
-  await getButton(page, 'Add').tap();
-  await getButton(page, 'Floor plan').tap();
+  await tapButtons(page, 'Add', 'Floor plan');
   await chooseFiles(getButton(page, 'Files'), PLAN_PATH);
-  await getButton(page, 'floorPlan, Floor plan').tap();
-  await getButton(page, 'Place pins').tap();
+  await tapButtons(page, 'floorPlan, Floor plan', 'Place pins');
   const plan = await measureBox(getImage(page));
   const points = Array.from({ length: 24 }, (_, index) => ({
     x: plan.x + (plan.width * ((index % 6) + 1)) / 7,
@@ -42,7 +41,7 @@ test('a plan is added, 24 taps pin 24 drops, and a pin opens its card', async ({
   for (const { x, y } of points) await page.touchscreen.tap(x, y);
   await expect(getPins(page)).toHaveCount(24);
 
-  await getButton(page, 'Done').tap();
+  await tapButtons(page, 'Done');
   await page.touchscreen.tap(points[0]!.x - 18, points[0]!.y - 18);
   await expect(page.getByRole('checkbox', { name: /^Tested, MA-001/ })).toBeVisible();
 });
@@ -64,8 +63,7 @@ test('a pin keeps its size and its spot through a pinch and a drag', async ({ pa
 
 test('a pin that is placed while zoomed lands under the finger at full size', async ({ page }) => {
   await openApp(page, `${PLAN_URL}?data=sample`);
-  await getButton(page, 'Place pins').tap();
-  await getButton(page, 'Zoom in').tap();
+  await tapButtons(page, 'Place pins', 'Zoom in');
   const expectedWidth = (await measureBox(getPins(page).first())).width;
   await page.touchscreen.tap(150, 300);
   const cableLabel = (await page.getByText(/^Pinned /).textContent())!.replace('Pinned ', '');
@@ -115,7 +113,7 @@ test('dragging a plan with 500 pins changes only the layer that holds them', asy
 
 test('a swipe shows the next photo', async ({ page }) => {
   await openApp(page, '/projects/northgate/gallery?data=sample');
-  await getButton(page, 'Photos').tap();
+  await tapButtons(page, 'Photos');
   await page
     .getByRole('button', { name: /, Added / })
     .first()

@@ -1,38 +1,34 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
+import { pressButtons } from '../../support/actions';
 import { buildTestRecords } from '../../support/builders';
 import { buildMediaFixture } from '../../support/mediaRecords';
 import { advanceTimers, renderApp } from '../../support/renderApp';
-import { pressControl } from './viewerActions';
 
 const initialUrl = '/projects/project1/gallery';
 const renderEmptyGallery = () => renderApp({ records: buildTestRecords(), initialUrl });
 const queryPhotos = () => screen.queryAllByRole('button', { name: /^Photo, Added/ });
 
-async function addFrom(kind: string, source: string) {
-  for (const name of ['Add', kind, source]) await pressControl(name);
-}
-
 test('a photo that is taken appears in the grid', async () => {
   const { services } = await renderEmptyGallery();
   services.imagePicker.queuePhoto();
-  await pressControl('Take photo');
+  await pressButtons('Take photo');
   expect(queryPhotos()).toHaveLength(1);
 });
 
 test('a cancelled camera or picker changes nothing', async () => {
   await renderEmptyGallery();
-  await pressControl('Take photo');
-  await addFrom('Photo', 'Photo library');
-  await addFrom('Blueprint', 'Files');
+  await pressButtons('Take photo');
+  await pressButtons('Add', 'Photo', 'Photo library');
+  await pressButtons('Add', 'Blueprint', 'Files');
   expect(screen.getByText('No photos or plans yet')).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('a kind filter hides the other kinds', async () => {
   await renderApp({ ...buildMediaFixture(), initialUrl });
-  await pressControl('Floor plans');
+  await pressButtons('Floor plans');
   expect(screen.getByRole('button', { name: 'Level 2, Floor plan' })).toBeOnTheScreen();
   expect(screen.queryByText('Faceplate')).toBeNull();
 });
@@ -40,7 +36,7 @@ test('a kind filter hides the other kinds', async () => {
 test('a plan from Files is captioned with its file name', async () => {
   const { services } = await renderEmptyGallery();
   services.documentPicker.queueFile({ name: 'Level 3 west.png' });
-  await addFrom('Floor plan', 'Files');
+  await pressButtons('Add', 'Floor plan', 'Files');
   expect(screen.getByRole('button', { name: 'Level 3 west, Floor plan' })).toBeOnTheScreen();
 });
 
@@ -48,24 +44,23 @@ test('adding several photos shows which one is being added', async () => {
   const { services } = await renderEmptyGallery();
   services.imagePicker.queueImages([{ name: 'a.jpg' }, { name: 'b.jpg' }]);
   services.imageProcessor.encodeImage = () => new Promise(() => undefined);
-  await addFrom('Photo', 'Photo library');
+  await pressButtons('Add', 'Photo', 'Photo library');
   expect(screen.getByRole('progressbar', { name: 'Adding photo 1 of 2' })).toBeOnTheScreen();
 });
 
 test('an unsupported file is named, and the rest of the selection is added', async () => {
   const { services } = await renderEmptyGallery();
   services.imagePicker.queueImages([{ name: 'a.pdf', content: '%PDF-1.7' }, { name: 'b.jpg' }]);
-  await addFrom('Photo', 'Photo library');
+  await pressButtons('Add', 'Photo', 'Photo library');
   expect(screen.getByRole('alert')).toHaveTextContent(/“a.pdf” is a PDF/);
-  await pressControl('OK');
+  await pressButtons('OK');
   expect(queryPhotos()).toHaveLength(1);
 });
 
 test('a denied camera offers the system settings', async () => {
   const { services } = await renderEmptyGallery();
   services.imagePicker.isCameraAllowed = false;
-  await pressControl('Take photo');
-  await pressControl('Open settings');
+  await pressButtons('Take photo', 'Open settings');
   expect(services.imagePicker.systemSettingsOpenCount).toBe(1);
 });
 
@@ -73,8 +68,7 @@ test('a file can still be picked when the camera is denied', async () => {
   const { services } = await renderEmptyGallery();
   services.imagePicker.isCameraAllowed = false;
   services.documentPicker.queueFile({ name: 'rack.jpg' });
-  await pressControl('Take photo');
-  await pressControl('Choose a file');
+  await pressButtons('Take photo', 'Choose a file');
   expect(queryPhotos()).toHaveLength(1);
 });
 
@@ -83,7 +77,7 @@ describe('after a photo could not be saved', () => {
     const { services } = await renderEmptyGallery();
     services.storage.setItemFault = 'reject';
     services.imagePicker.queuePhoto();
-    await pressControl('Take photo');
+    await pressButtons('Take photo');
     expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
     services.storage.clearFaults();
     return services;
@@ -91,13 +85,19 @@ describe('after a photo could not be saved', () => {
 
   test('Try again adds it', async () => {
     await failCapture();
-    await pressControl('Try again');
+    await pressButtons('Try again');
     expect(queryPhotos()).toHaveLength(1);
+  });
+
+  test('closing the message asks before the photo is discarded', async () => {
+    await failCapture();
+    await pressButtons('Close Nothing was added');
+    expect(screen.getByText('Discard 1 image?')).toBeOnTheScreen();
   });
 
   test('Discard leaves no file', async () => {
     const { fileSystem } = await failCapture();
-    await pressControl('Discard');
+    await pressButtons('Discard');
     expect([...fileSystem.files.keys()]).toEqual([]);
   });
 });

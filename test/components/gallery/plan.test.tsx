@@ -2,9 +2,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
 import { findById, getProjectContents } from '../../../services/records/records';
+import { enterText, pressButtons, pressControl } from '../../support/actions';
 import { buildMediaFixture } from '../../support/mediaRecords';
 import { renderApp } from '../../support/renderApp';
-import { fireGesture, measureCanvas, pressControl } from './viewerActions';
+import { fireGesture, measureCanvas } from './canvasActions';
 
 const PLAN_URL = '/projects/project1/media/plan';
 
@@ -23,7 +24,7 @@ async function openPlan({ query = '', archived = false } = {}) {
 test('a tap near a pin opens its card, whose stage buttons change the pin', async () => {
   await openPlan();
   await tapPlan(120, 115);
-  await pressControl('Rough pull, C-1', 'checkbox');
+  await pressControl('checkbox', 'Rough pull, C-1');
   expect(queryPin('C-1, In progress')).toBeOnTheScreen();
 });
 
@@ -43,14 +44,13 @@ test('a screen reader opens the card by activating the pin', async () => {
 
 test('Find a pin opens the card of the chosen drop', async () => {
   await openPlan();
-  await pressControl('Find a pin');
-  await pressControl('C-1');
+  await pressButtons('Find a pin', 'C-1');
   expect(screen.getByRole('button', { name: 'Edit C-1' })).toBeOnTheScreen();
 });
 
 test('each tap pins the next drop in natural order', async () => {
   const { readPin } = await openPlan();
-  await pressControl('Place pins');
+  await pressButtons('Place pins');
   await tapPlan(200, 40);
   await tapPlan(300, 360);
   expect(await readPin('drop2')).toMatchObject({ x: 0.5, y: expect.closeTo(0.1) });
@@ -60,16 +60,16 @@ test('each tap pins the next drop in natural order', async () => {
 
 test('Undo removes the last pin and offers its drop again', async () => {
   await openPlan();
-  await pressControl('Place pins');
+  await pressButtons('Place pins');
   await tapPlan(200, 40);
-  await pressControl('Undo');
+  await pressButtons('Undo');
   expect(queryPin('C-2, Not started')).toBeNull();
   expect(screen.getByText('C-2')).toBeOnTheScreen();
 });
 
 test('a pin that cannot be saved is reported, and its drop is still offered', async () => {
   const { services } = await openPlan();
-  await pressControl('Place pins');
+  await pressButtons('Place pins');
   services.storage.setItemFault = 'reject';
   await tapPlan(200, 40);
   expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
@@ -78,10 +78,9 @@ test('a pin that cannot be saved is reported, and its drop is still offered', as
 
 test('a drop that is chosen by search is pinned next', async () => {
   await openPlan();
-  await pressControl('Place pins');
-  await pressControl('Choose');
-  fireEvent.changeText(screen.getByLabelText('Search drops'), 'lobby');
-  await pressControl('C-10');
+  await pressButtons('Place pins', 'Choose');
+  await enterText('Search drops', 'lobby');
+  await pressButtons('C-10');
   await tapPlan(200, 40);
   expect(queryPin('C-10, Not started')).toBeOnTheScreen();
 });
@@ -89,23 +88,21 @@ test('a drop that is chosen by search is pinned next', async () => {
 test('Move pin puts the pin at the next tap', async () => {
   const { readPin } = await openPlan();
   await tapPlan(100, 100);
-  await pressControl('Pin menu');
-  await pressControl('Move pin');
+  await pressButtons('Pin menu', 'Move pin');
   await tapPlan(300, 200);
   expect(await readPin('pinned')).toEqual({ mediaId: 'plan', x: 0.75, y: 0.5 });
 });
 
 test('Remove pin takes the pin off the plan', async () => {
   await openPlan({ query: '?dropId=pinned' });
-  await pressControl('Pin menu');
-  await pressControl('Remove pin');
+  await pressButtons('Pin menu', 'Remove pin');
   expect(queryPin('C-1, Not started')).toBeNull();
 });
 
 test('a photo from the card is linked to its drop', async () => {
   const { services, readContents } = await openPlan({ query: '?dropId=pinned' });
   services.imagePicker.queuePhoto();
-  await pressControl('Take photo of C-1');
+  await pressButtons('Take photo of C-1');
   expect((await readContents()).mediaItems[2]?.dropIds).toEqual(['pinned']);
 });
 

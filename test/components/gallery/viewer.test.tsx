@@ -1,8 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { enterText, pressButtons, pressControl } from '../../support/actions';
 import { buildMediaFixture } from '../../support/mediaRecords';
 import { advanceTimers, renderApp } from '../../support/renderApp';
-import { fireGesture, measureCanvas, pressControl } from './viewerActions';
+import { fireGesture, measureCanvas } from './canvasActions';
 
 async function openViewer(path: string) {
   const app = await renderApp({
@@ -15,27 +16,27 @@ async function openViewer(path: string) {
 
 test('an edited caption is shown', async () => {
   await openViewer('photo');
-  await pressControl('Caption: Faceplate');
-  fireEvent.changeText(screen.getByLabelText('Caption'), ' Rack 2 ');
-  await pressControl('Save');
+  await pressButtons('Caption: Faceplate');
+  await enterText('Caption', ' Rack 2 ');
+  await pressButtons('Save');
   expect(screen.getByRole('button', { name: 'Caption: Rack 2' })).toBeOnTheScreen();
 });
 
 test('a drop that is found by its room can be linked', async () => {
   await openViewer('photo');
-  await pressControl('Link drops');
-  fireEvent.changeText(screen.getByLabelText('Search drops'), 'lobby');
+  await pressButtons('Link drops');
+  await enterText('Search drops', 'lobby');
   expect(screen.getAllByRole('checkbox')).toHaveLength(1);
-  await pressControl('C-10', 'checkbox');
-  await pressControl('Done');
+  await pressControl('checkbox', 'C-10');
+  await pressButtons('Done');
   expect(screen.getByRole('button', { name: 'C-10' })).toBeOnTheScreen();
 });
 
 test('Next and Previous page through the gallery', async () => {
   await openViewer('plan');
-  await pressControl('Next');
+  await pressButtons('Next');
   expect(screen.getByText('Faceplate')).toBeOnTheScreen();
-  await pressControl('Previous');
+  await pressButtons('Previous');
   expect(screen.getByRole('heading', { name: 'Level 2' })).toBeOnTheScreen();
 });
 
@@ -52,25 +53,24 @@ test('a photo that is opened from a drop pages through that drop’s photos only
 
 test('Share sends the photo', async () => {
   const { services } = await openViewer('photo');
-  await pressControl('Share photo');
+  await pressButtons('Share photo');
   expect(services.sharing.sharedFiles).toMatchObject([{ name: 'Faceplate 2026-03-02.jpg' }]);
 });
 
 test('deleting a plan counts its pins first, then returns to the gallery without it', async () => {
   await renderApp({ ...buildMediaFixture(), initialUrl: '/projects/project1/gallery' });
-  for (const name of [/^Level 2/, 'Plan menu', 'Delete floor plan']) await pressControl(name);
+  await pressButtons(/^Level 2/, 'Plan menu', 'Delete floor plan');
   expect(screen.getByText(/removes the file and 1 pin/)).toBeOnTheScreen();
-  await pressControl('Delete floor plan');
+  await pressButtons('Delete floor plan');
   expect(screen.getByRole('heading', { name: 'Gallery' })).toBeOnTheScreen();
   expect(screen.queryByText('Level 2')).toBeNull();
 });
 
 test('changing a plan with pins to a photo asks first', async () => {
   await openViewer('plan');
-  await pressControl('Plan menu');
-  await pressControl('Change kind');
-  await pressControl('Photo', 'radio');
-  await pressControl('Remove pins and change');
+  await pressButtons('Plan menu', 'Change kind');
+  await pressControl('radio', 'Photo');
+  await pressButtons('Remove pins and change');
   expect(screen.getByRole('heading', { name: 'Photo' })).toBeOnTheScreen();
 });
 

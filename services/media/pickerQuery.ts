@@ -2,7 +2,7 @@ import { createSearchPredicate } from '../drops/search';
 import type { Drop, DropType } from '../models/entities';
 
 /** The filter of the drop picker. */
-export interface DropQuery {
+export interface PickerQuery {
   /** Null is "No IDF". Without it, every IDF matches. */
   idfId?: string | null;
   searchText: string;
@@ -11,7 +11,7 @@ export interface DropQuery {
 export function filterDrops(
   drops: readonly Drop[],
   dropTypes: readonly DropType[],
-  { idfId, searchText }: DropQuery,
+  { idfId, searchText }: PickerQuery,
 ): Drop[] {
   const matchesSearch = createSearchPredicate(searchText, dropTypes);
   return drops.filter(

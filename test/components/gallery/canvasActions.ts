@@ -3,12 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTimers } from '../../support/renderApp';
 
-export const CANVAS_SIZE = 400;
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
+const CANVAS_SIZE = 400;
 
 export async function measureCanvas(): Promise<void> {
   const layout = { width: CANVAS_SIZE, height: CANVAS_SIZE };
