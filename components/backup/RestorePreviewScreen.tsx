@@ -8,6 +8,7 @@ import {
   hasNewGlobalRecords,
   listChosenIds,
 } from '../../services/backup/restoreChoices';
+import { indexById } from '../../services/records/records';
 import { formatCount } from '../../services/text/format';
 import { AppButton } from '../ui/AppButton';
 import { Notice } from '../ui/Notice';
@@ -33,6 +34,7 @@ export function RestorePreviewScreen({ archive, onCancel, onRestored }: RestoreP
   // Read once, so that the restored projects do not turn into "Already on this phone" at the end.
   const [{ records, loadStatus }] = useState(() => store.getState());
   const [choices, setChoices] = useState(() => getDefaultChoices(records, archive));
+  const phoneProjects = indexById(records.projects);
   const addedIds = listChosenIds(choices, 'add');
   const hasChanges = addedIds.length > 0 || hasNewGlobalRecords(records, archive);
   const subject =
@@ -72,13 +74,19 @@ export function RestorePreviewScreen({ archive, onCancel, onRestored }: RestoreP
           Snapshots.
         </Notice>
       )}
-      <RestoreProjectList
-        archive={archive}
-        phoneRecords={records}
-        choices={choices}
-        onChange={setChoices}
-        disabled={task.isPending}
-      />
+      {[false, true].map((areOnPhone) => (
+        <RestoreProjectList
+          key={String(areOnPhone)}
+          archive={archive}
+          projects={archive.records.projects.filter(
+            ({ id }) => phoneProjects.has(id) === areOnPhone,
+          )}
+          areOnPhone={areOnPhone}
+          choices={choices}
+          onChange={setChoices}
+          disabled={task.isPending}
+        />
+      ))}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import type { Archive } from '../../services/backup/archive';
 import type { RestoreChoice, RestoreChoices } from '../../services/backup/restoreChoices';
 import type { Project } from '../../services/models/entities';
-import { findById, type Records } from '../../services/records/records';
 import { sortByName } from '../../services/text/naturalOrder';
 import { AppButton } from '../ui/AppButton';
 import { ListCard } from '../ui/Card';
@@ -10,7 +9,9 @@ import { ExistingProjectRow, NewProjectRow } from './RestoreProjectRow';
 
 interface RestoreProjectListProps {
   archive: Archive;
-  phoneRecords: Records;
+  /** Either all of them are on this phone, or none is. */
+  projects: readonly Project[];
+  areOnPhone: boolean;
   choices: RestoreChoices;
   onChange: (choices: RestoreChoices) => void;
   disabled: boolean;
@@ -18,56 +19,45 @@ interface RestoreProjectListProps {
 
 export function RestoreProjectList({
   archive,
-  phoneRecords,
+  projects,
+  areOnPhone,
   choices,
   onChange,
   disabled,
 }: RestoreProjectListProps) {
-  const projects = sortByName(archive.records.projects);
-  const isOnPhone = (project: Project) => !!findById(phoneRecords.projects, project.id);
-  const sections = [
-    {
-      title: 'Not on this phone',
-      Row: NewProjectRow,
-      members: projects.filter((project) => !isOnPhone(project)),
-    },
-    {
-      title: 'Already on this phone',
-      Row: ExistingProjectRow,
-      members: projects.filter(isOnPhone),
-    },
-  ];
-  const setChoice = (members: Project[], choice: RestoreChoice) =>
-    onChange({ ...choices, ...Object.fromEntries(members.map(({ id }) => [id, choice])) });
-
-  return sections
-    .filter(({ members }) => members.length > 0)
-    .flatMap(({ title, Row, members }) => [
+  if (projects.length === 0) return null;
+  const Row = areOnPhone ? ExistingProjectRow : NewProjectRow;
+  const setAll = (choice: RestoreChoice) =>
+    onChange({ ...choices, ...Object.fromEntries(projects.map(({ id }) => [id, choice])) });
+  const areAllSkipped = projects.every(({ id }) => choices[id] === 'skip');
+  const offersAddAll = areAllSkipped && !areOnPhone;
+  return (
+    <>
       <SectionHeader
-        key={title}
-        title={title}
+        title={areOnPhone ? 'Already on this phone' : 'Projects to add'}
         action={
-          members.length > 1 && (
+          projects.length > 1 && (
             <AppButton
               variant="text"
-              label="Skip all"
-              disabled={disabled || members.every(({ id }) => choices[id] === 'skip')}
-              onPress={() => setChoice(members, 'skip')}
+              label={offersAddAll ? 'Add all' : 'Skip all'}
+              disabled={disabled || (areAllSkipped && areOnPhone)}
+              onPress={() => setAll(offersAddAll ? 'add' : 'skip')}
             />
           )
         }
-      />,
-      <ListCard key={`${title} list`}>
-        {members.map((project) => (
+      />
+      <ListCard>
+        {sortByName(projects).map((project) => (
           <Row
             key={project.id}
             archive={archive}
             project={project}
             choice={choices[project.id]}
-            onChange={(choice) => setChoice([project], choice)}
+            onChange={(choice) => onChange({ ...choices, [project.id]: choice })}
             disabled={disabled}
           />
         ))}
-      </ListCard>,
-    ]);
+      </ListCard>
+    </>
+  );
 }

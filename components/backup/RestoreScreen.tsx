@@ -36,8 +36,8 @@ export function RestoreScreen() {
     >
       <EmptyState
         icon="backup-restore"
-        title="Open a backup or a shared project"
-        message="Choose its .zip file. You will see what it holds before anything changes."
+        title="Backup or shared project"
+        message="Choose the .zip file. You will see what it holds before anything changes."
       />
     </Screen>
   );

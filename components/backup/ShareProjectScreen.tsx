@@ -35,7 +35,7 @@ export function ShareProjectScreen() {
       <SharedArchiveScreen
         archive={archive}
         title="Project file created"
-        message="On the other phone, save the file, then open it with Restore a backup."
+        message="On the other phone, save the file, then open it from Settings with Restore."
       />
     );
   }

@@ -1,4 +1,5 @@
 import { clearStagedMedia } from '../../services/backup/extractMedia';
+import { recordLoadResult } from '../../services/backup/loadFailures';
 import { listSnapshotFiles } from '../../services/backup/snapshotFiles';
 import { EMPTY_RECORDS, type Records } from '../../services/records/records';
 import { loadPreferences } from '../../services/storage/preferences';
@@ -31,6 +32,8 @@ export function loadStorage(): AppThunk {
       const preferences = await loadPreferences(extra.services.storage);
       const { status, records = EMPTY_RECORDS } = await loadRecords(extra);
       dispatch(storageLoaded({ status, records, preferences }));
-      await clearStagedMedia(extra.services.fileSystem);
+      const { fileSystem } = extra.services;
+      await recordLoadResult(fileSystem, status === 'unreadable').catch(() => undefined);
+      await clearStagedMedia(fileSystem);
     });
 }

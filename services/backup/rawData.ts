@@ -4,6 +4,7 @@ import type { FileSystem, Services } from '../device/types';
 import { SaveError, UserError } from '../models/errors';
 import { isRecordKey } from '../storage/storageFormat';
 import { withFileWriter } from './fileAccess';
+import { hasRepeatedLoadFailure } from './loadFailures';
 
 const SET_ASIDE_NAME_PATTERN = /^(\d+)-[\w-]+\.jsonl$/;
 
@@ -27,30 +28,47 @@ async function listRecordKeys({ storage }: Pick<Services, 'storage'>): Promise<s
   }
 }
 
-/** Writes one JSON line per record key, as it is stored. An unreadable value is written as null. */
+/**
+ * Writes one JSON line per record key, as it is stored. A value that storage does not return is
+ * written as null. Resolves to the count of those.
+ */
 export async function writeRawData(
   services: Pick<Services, 'storage' | 'fileSystem'>,
   uri: string,
-): Promise<void> {
+): Promise<number> {
   const keys = await listRecordKeys(services);
+  let unreadCount = 0;
   try {
     await withFileWriter(services.fileSystem, uri, async (writer) => {
       for (const key of keys) {
         const value = await services.storage.getItem(key).catch(() => null);
+        if (value === null) unreadCount++;
         await writer.write(strToU8(`${JSON.stringify({ key, value })}\n`));
       }
     });
   } catch (error) {
     throw new SaveError(error);
   }
+  return unreadCount;
 }
 
-/** Keeps the stored data in a file of the documents directory, which the app never removes. */
+/**
+ * Keeps the stored data in a file of the documents directory, which the app never removes. A value
+ * that cannot be copied is given up only after two launches in a row have failed, since a read
+ * error can pass with a restart.
+ */
 export async function setAsideRawData(services: Services): Promise<void> {
   const { fileSystem, clock, generateId } = services;
   if ((await listRecordKeys(services)).length === 0) return;
-  const name = `${clock.now().getTime()}-${generateId()}.jsonl`;
-  await writeRawData(services, getSetAsideDirectoryUri(fileSystem) + name);
+  const uri = `${getSetAsideDirectoryUri(fileSystem)}${clock.now().getTime()}-${generateId()}.jsonl`;
+  const unreadCount = await writeRawData(services, uri);
+  if (unreadCount > 0 && !(await hasRepeatedLoadFailure(fileSystem))) {
+    await fileSystem.removeFile(uri);
+    throw new UserError(
+      'Your projects may still be there: the phone’s storage did not answer. Close the app fully ' +
+        'and open it again. If they are still missing then, this will go ahead.',
+    );
+  }
 }
 
 /** Resolves to the files that `setAsideRawData` wrote, newest first. */

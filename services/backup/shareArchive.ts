@@ -47,7 +47,7 @@ export async function shareArchive(
 /** Shares the dump of stored data that `writeFile` puts at the URI it is given. */
 export async function shareRawData(
   services: Services,
-  writeFile: (uri: string) => Promise<void>,
+  writeFile: (uri: string) => Promise<unknown>,
 ): Promise<void> {
   const nameParts = { name: APP_NAME, description: 'stored data', extension: 'txt' };
   const fileName = buildFileName({ ...nameParts, date: services.clock.now() });

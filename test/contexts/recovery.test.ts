@@ -105,9 +105,42 @@ test('unreadable data that cannot be set aside is not replaced', async () => {
   expect(listRecordEntries(phone)).toEqual(expectedEntries);
 });
 
+describe('storage whose reads fail', () => {
+  async function launchWithReadFault({ services }: TestPhone): Promise<TestPhone> {
+    services.storage.rejectsGetItem = true;
+    return createTestStore({ services });
+  }
+
+  test('is not replaced at the first failed launch, since a restart may read it', async () => {
+    const phone = await launchWithReadFault(await createPhone());
+
+    await expect(phone.store.dispatch(startWithEmptyStorage())).rejects.toThrow('open it again');
+
+    expect(await phone.readStoredRecords()).toEqual(LINKED_RECORDS);
+  });
+
+  test('can be replaced at the second failed launch in a row', async () => {
+    const phone = await launchWithReadFault(await launchWithReadFault(await createPhone()));
+
+    await phone.store.dispatch(startWithEmptyStorage());
+
+    expect(await phone.readStoredRecords()).toEqual(EMPTY_RECORDS);
+  });
+
+  test('is not replaced when a good launch came between two failed ones', async () => {
+    const firstLaunch = await launchWithReadFault(await createPhone());
+    await getStatusAfterRestart(firstLaunch);
+    const phone = await launchWithReadFault(firstLaunch);
+
+    await expect(phone.store.dispatch(startWithEmptyStorage())).rejects.toThrow('open it again');
+  });
+});
+
 test('starting empty ends the recovery and keeps the snapshot and the media', async () => {
   const phone = await launchAfter(corruptPage);
-  const expectedUris = phone.services.fileSystem.listFileUris();
+  const expectedUris = phone.services.fileSystem
+    .listFileUris()
+    .filter((uri) => /media|snap/.test(uri));
 
   await phone.store.dispatch(startWithEmptyStorage());
 

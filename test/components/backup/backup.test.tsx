@@ -2,8 +2,9 @@ import { screen } from 'expo-router/testing-library';
 import { unzipSync } from 'fflate';
 
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
+import { pressButtons, pressControl } from '../../support/actions';
 import { getLastSharedBytes } from '../../support/archives';
-import { pressControl, renderLinkedApp } from '../../support/backupScreens';
+import { renderLinkedApp } from '../../support/renderLinkedApp';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -13,8 +14,8 @@ test('Settings shows when the last backup was created, also after a restart', as
   const { restartApp } = await renderLinkedApp('/settings');
   expect(screen.getByText('No backup created yet')).toBeOnTheScreen();
 
-  await pressControl('Back up everything');
-  await pressControl('Create and share');
+  await pressButtons('Back up everything');
+  await pressButtons('Create and share');
   await restartApp('/settings');
 
   expect(screen.getByText('Last backup created today at 10:00 AM')).toBeOnTheScreen();
@@ -22,9 +23,9 @@ test('Settings shows when the last backup was created, also after a restart', as
 
 test('Share again opens the share sheet with the same file', async () => {
   const { services } = await renderLinkedApp('/backup');
-  await pressControl('Create and share');
+  await pressButtons('Create and share');
 
-  await pressControl('Share again');
+  await pressButtons('Share again');
 
   const [firstFile, secondFile] = services.sharing.sharedFiles;
   expect(secondFile).toEqual(firstFile);
@@ -33,11 +34,11 @@ test('Share again opens the share sheet with the same file', async () => {
 test('a failed backup shows its cause and can be tried again', async () => {
   const { services } = await renderLinkedApp('/backup');
   services.fileSystem.failOperation('write');
-  await pressControl('Create and share');
+  await pressButtons('Create and share');
   expect(screen.getByRole('alert')).toHaveTextContent(SAVE_FAILED_MESSAGE);
 
   services.fileSystem.clearFaults();
-  await pressControl('Create and share');
+  await pressButtons('Create and share');
 
   expect(screen.getByText('Backup created')).toBeOnTheScreen();
 });
@@ -46,10 +47,10 @@ test('Cancel stops a backup without an error and shares nothing', async () => {
   const { services } = await renderLinkedApp('/backup');
   services.fileSystem.getAvailableBytes = () =>
     new Promise((resolve) => setTimeout(resolve, 5000, Infinity));
-  await pressControl('Create and share');
+  await pressButtons('Create and share');
   expect(screen.getByRole('progressbar', { name: 'Creating the backup…' })).toBeOnTheScreen();
 
-  await pressControl('Cancel');
+  await pressButtons('Cancel');
   await advanceTimers(5000);
 
   expect(screen.getByRole('button', { name: 'Create and share' })).toBeOnTheScreen();
@@ -61,7 +62,7 @@ test('a backup says which media it left out', async () => {
   const { services } = await renderLinkedApp('/backup');
   await services.fileSystem.removeFile('file:///documents/media/project1/photo1.jpg');
 
-  await pressControl('Create and share');
+  await pressButtons('Create and share');
 
   expect(screen.getByText('1 photo left out: no longer on this phone.')).toBeOnTheScreen();
 });
@@ -75,8 +76,8 @@ test('an empty install has nothing to back up', async () => {
 test('a project is shared without its photos when the switch is off', async () => {
   const app = await renderLinkedApp('/projects/project1/share');
 
-  await pressControl('Include photos', 'switch');
-  await pressControl('Create and share');
+  await pressControl('switch', 'Include photos');
+  await pressButtons('Create and share');
 
   expect(app.services.sharing.sharedFiles[0]?.name).toBe('Main Office 2026-03-10.zip');
   expect(Object.keys(unzipSync(getLastSharedBytes(app))).join()).not.toContain('photo1');
@@ -85,7 +86,7 @@ test('a project is shared without its photos when the switch is off', async () =
 test('the dismissed reminder stays away for 7 days', async () => {
   const { services, restartApp } = await renderLinkedApp('/');
 
-  await pressControl('Dismiss backup reminder');
+  await pressButtons('Dismiss backup reminder');
   services.clock.advanceTime(6 * DAY_MS);
   await restartApp();
   expect(screen.queryByRole('button', REMINDER)).toBeNull();
@@ -97,15 +98,15 @@ test('the dismissed reminder stays away for 7 days', async () => {
 
 test('a week after a backup, the reminder returns only with new work', async () => {
   const { services, restartApp } = await renderLinkedApp('/');
-  await pressControl(REMINDER.name);
-  await pressControl('Create and share');
+  await pressButtons(REMINDER.name);
+  await pressButtons('Create and share');
 
   services.clock.advanceTime(7 * DAY_MS);
   await restartApp();
   expect(screen.queryByRole('button', REMINDER)).toBeNull();
 
   await restartApp('/projects/project1/drops');
-  await pressControl('Tested, C-001', 'checkbox');
+  await pressControl('checkbox', 'Tested, C-001');
   await restartApp();
   expect(screen.getByRole('button', REMINDER)).toBeOnTheScreen();
 });

@@ -3,14 +3,15 @@ import { screen } from 'expo-router/testing-library';
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
 import { EMPTY_RECORDS } from '../../../services/records/records';
 import type { FakeServices } from '../../fakes/createFakeServices';
+import { pressButtons, pressControl } from '../../support/actions';
 import { createBackupBytes, LINKED_RECORDS } from '../../support/archives';
-import { pressControl, renderLinkedApp } from '../../support/backupScreens';
+import { renderLinkedApp } from '../../support/renderLinkedApp';
 import { buildTestProject, buildTestRecords } from '../../support/builders';
 import { renderApp } from '../../support/renderApp';
 
 async function chooseFile({ documentPicker }: FakeServices, content?: Uint8Array | string) {
   documentPicker.queueFile({ name: 'backup.zip', content: content ?? (await createBackupBytes()) });
-  await pressControl('Choose a file');
+  await pressButtons('Choose a file');
 }
 
 test('a file’s date and contents are shown before anything changes', async () => {
@@ -26,10 +27,10 @@ test('a file’s date and contents are shown before anything changes', async () 
 
 test('the empty Home restores a backup and then shows it, with no reminder', async () => {
   const { services, readStoredRecords } = await renderApp();
-  await pressControl('Restore a backup');
+  await pressButtons('Restore a backup');
   await chooseFile(services);
 
-  await pressControl('Restore 1 project');
+  await pressButtons('Restore 1 project');
 
   expect(screen).toHavePathname('/');
   expect(screen.getByText('School District')).toBeOnTheScreen();
@@ -42,8 +43,8 @@ test('an unchecked project is not restored', async () => {
   const { services, readStoredRecords } = await renderApp({ initialUrl: '/restore' });
   await chooseFile(services, await createBackupBytes(buildTestRecords({ projects })));
 
-  await pressControl('Main Office', 'checkbox');
-  await pressControl('Restore 1 project');
+  await pressControl('checkbox', 'Main Office');
+  await pressButtons('Restore 1 project');
 
   expect((await readStoredRecords()).projects).toEqual([projects[1]]);
 });
@@ -52,8 +53,8 @@ test('a project that is on the phone is added as a copy when the user chooses th
   const { services, readStoredRecords } = await renderLinkedApp('/restore');
   await chooseFile(services);
 
-  await pressControl('Add as a copy', 'radio');
-  await pressControl('Restore 1 project');
+  await pressControl('radio', 'Add as a copy');
+  await pressButtons('Restore 1 project');
 
   const { projects } = await readStoredRecords();
   expect(projects.map(({ name }) => name)).toEqual(['Main Office', 'Main Office (copy)']);
@@ -63,7 +64,7 @@ test('nothing can be restored when the only project is skipped', async () => {
   const { services } = await renderLinkedApp('/restore');
   await chooseFile(services);
 
-  await pressControl('Skip', 'radio');
+  await pressControl('radio', 'Skip');
 
   expect(screen.getByRole('button', { name: 'Nothing chosen to restore' })).toBeDisabled();
 });
@@ -81,7 +82,7 @@ test('closing the preview removes the picker’s copy of the file', async () => 
   const { services } = await renderApp({ initialUrl: '/restore' });
   await chooseFile(services);
 
-  await pressControl('Close');
+  await pressButtons('Close');
 
   expect(services.fileSystem.files.size).toBe(0);
 });
@@ -90,11 +91,11 @@ test('a failed restore keeps the preview open for another try', async () => {
   const { services, readStoredRecords } = await renderApp({ initialUrl: '/restore' });
   await chooseFile(services);
   services.storage.setItemFault = 'reject';
-  await pressControl('Restore 1 project');
+  await pressButtons('Restore 1 project');
   expect(screen.getByRole('alert')).toHaveTextContent(SAVE_FAILED_MESSAGE);
 
   services.storage.clearFaults();
-  await pressControl('Restore 1 project');
+  await pressButtons('Restore 1 project');
 
   expect(await readStoredRecords()).toEqual(LINKED_RECORDS);
 });

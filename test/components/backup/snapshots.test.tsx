@@ -5,8 +5,9 @@ import { listSnapshotFiles } from '../../../services/backup/snapshotFiles';
 import { saveSafetySnapshot } from '../../../services/backup/snapshots';
 import { applyChangeSet } from '../../../services/records/changeSet';
 import type { FakeServices } from '../../fakes/createFakeServices';
+import { pressButtons, pressControl } from '../../support/actions';
 import { LINKED_RECORDS } from '../../support/archives';
-import { pressControl, renderLinkedApp } from '../../support/backupScreens';
+import { renderLinkedApp } from '../../support/renderLinkedApp';
 import { buildTestProject } from '../../support/builders';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
@@ -36,7 +37,7 @@ test('going to the background takes no second snapshot without a change', async 
 test('a change within the hour is snapshotted later, also after a restart', async () => {
   const { services, restartApp } = await renderLinkedApp(DROP_LIST_URL);
   await moveToBackground(services);
-  await pressControl('Tested, C-001', 'checkbox');
+  await pressControl('checkbox', 'Tested, C-001');
   services.clock.advanceTime(HOUR_MS / 2);
   expect(await moveToBackground(services)).toBe('2026-03-10T15:00:00.000Z');
 
@@ -58,9 +59,9 @@ test('a snapshot restores only the deleted project, and says which media are gon
   await saveSafetySnapshot(services, earlierRecords, 'delete');
   await restartApp('/snapshots');
 
-  await pressControl('Today at 10:00 AM');
+  await pressButtons('Today at 10:00 AM');
   expect(screen.getByText(/1 photo and 1 plan will be left out/)).toBeOnTheScreen();
-  await pressControl('Restore 1 project');
+  await pressButtons('Restore 1 project');
 
   const { projects, contents } = await readStoredRecords();
   expect(projects.map(({ name }) => name)).toEqual(['Depot', 'Main Office']);
@@ -72,7 +73,7 @@ test('a snapshot of a project that is on the phone offers a copy and no merge', 
   await saveSafetySnapshot(services, LINKED_RECORDS, 'import');
   await restartApp('/snapshots');
 
-  await pressControl('Today at 10:00 AM');
+  await pressButtons('Today at 10:00 AM');
 
   expect(screen.getByRole('radio', { name: 'Add as a copy' })).toBeChecked();
   expect(screen.queryByRole('radio', { name: 'Merge' })).toBeNull();

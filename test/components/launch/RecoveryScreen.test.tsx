@@ -2,8 +2,9 @@ import { screen } from 'expo-router/testing-library';
 import { strFromU8 } from 'fflate';
 
 import { saveAutomaticSnapshot } from '../../../services/backup/snapshots';
+import { pressButtons } from '../../support/actions';
 import { createBackupBytes, getLastSharedBytes, LINKED_RECORDS } from '../../support/archives';
-import { pressControl, renderLinkedApp } from '../../support/backupScreens';
+import { renderLinkedApp } from '../../support/renderLinkedApp';
 
 const DAMAGED_MANIFEST = '{"formatVersion":1,"coll';
 
@@ -21,8 +22,8 @@ test('empty storage with a snapshot offers it, and the restore opens the app', a
   services.storage.values.clear();
   await restartApp();
 
-  await pressControl('Restore the latest snapshot');
-  await pressControl('Restore 1 project');
+  await pressButtons('Restore the latest snapshot');
+  await pressButtons('Restore 1 project');
 
   expect(screen.getByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
   expect(await readStoredRecords()).toEqual(LINKED_RECORDS);
@@ -31,7 +32,7 @@ test('empty storage with a snapshot offers it, and the restore opens the app', a
 test('unreadable data can be shared, which changes no key', async () => {
   const app = await launchWithManifest(DAMAGED_MANIFEST);
 
-  await pressControl('Share the stored data');
+  await pressButtons('Share the stored data');
 
   expect(strFromU8(getLastSharedBytes(app))).toContain(JSON.stringify(DAMAGED_MANIFEST));
   expect(app.services.storage.values).toEqual(app.storedValues);
@@ -41,20 +42,20 @@ test('unreadable data without a snapshot can be replaced from a backup file', as
   const { services, readStoredRecords } = await launchWithManifest(DAMAGED_MANIFEST);
   services.documentPicker.queueFile({ name: 'backup.zip', content: await createBackupBytes() });
 
-  await pressControl('Restore a backup file');
-  await pressControl('Restore 1 project');
+  await pressButtons('Restore a backup file');
+  await pressButtons('Restore 1 project');
 
   expect(await readStoredRecords()).toEqual(LINKED_RECORDS);
 });
 
 test('after starting empty, the unreadable data can still be shared from Snapshots', async () => {
   const app = await launchWithManifest(DAMAGED_MANIFEST);
-  await pressControl('Start with no projects');
-  await pressControl('Start empty');
+  await pressButtons('Start with no projects');
+  await pressButtons('Start empty');
   expect(screen.getByText('No projects yet')).toBeOnTheScreen();
 
   await app.restartApp('/snapshots');
-  await pressControl('Set aside today at 10:00 AM');
+  await pressButtons('Set aside today at 10:00 AM');
 
   expect(strFromU8(getLastSharedBytes(app))).toContain('Main Office');
 });

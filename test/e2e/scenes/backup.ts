@@ -9,6 +9,7 @@ import {
 import { catchDownload, chooseFiles } from '../support/files';
 import { openApp } from '../support/navigation';
 import type { Scene } from '../support/scenes';
+import { tapButtons } from '../support/tapButtons';
 
 const createArchive = (page: Page) => catchDownload(findButton(page, 'Create and share'));
 const waitForText = (page: Page, text: string | RegExp) => page.getByText(text).first().waitFor();
@@ -38,8 +39,7 @@ function stallFileWrites(page: Page): Promise<void> {
 async function listSnapshotsAfterDeletion(page: Page): Promise<void> {
   await takeAutomaticSnapshot(page);
   await openApp(page, '/projects/northgate');
-  await findButton(page, 'Project menu').tap();
-  await findButton(page, 'Delete project').tap();
+  await tapButtons(page, 'Project menu', 'Delete project');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete project' }).tap();
   await waitForText(page, /^Deleted/);
   await openApp(page, '/snapshots');
@@ -140,6 +140,7 @@ export const scenes: Scene[] = [
       await findButton(page, 'Restore the latest snapshot').waitFor();
     },
   },
+  { name: 'recovery-newer', url: '/?data=empty&fault=newer-format' },
   { name: 'recovery-with-snapshot', url: '/?data=sample', prepare: openUnreadableStorage },
   {
     name: 'recovery-preview',
@@ -163,8 +164,7 @@ export const scenes: Scene[] = [
     url: '/?data=sample',
     async prepare(page) {
       await openUnreadableStorage(page);
-      await findButton(page, 'Start with no projects').tap();
-      await findButton(page, 'Start empty').tap();
+      await tapButtons(page, 'Start with no projects', 'Start empty');
       await waitForText(page, 'No projects yet');
       await openApp(page, '/snapshots');
       await waitForText(page, /^Set aside/);
