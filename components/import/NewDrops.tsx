@@ -23,7 +23,7 @@ export function NewDropsSummary({ newRecords, matchedDropCount }: NewDropsSummar
       />
       {matchedDropCount > 0 && (
         <Notice tone="success">
-          {formatCount(matchedDropCount, 'drop is', 'drops are')} already in the project, and no
+          {formatCount(matchedDropCount, 'drop is', 'drops are')} already in the project. No
           progress or note is cleared.
         </Notice>
       )}

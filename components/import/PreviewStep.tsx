@@ -74,7 +74,12 @@ export function PreviewStep<Plan extends ImportPlan>({
     if (!plan) return <AppButton variant="outlined" label="Go back" onPress={onBack} />;
     const openQuestion = describeOpenQuestion?.(plan);
     if (!openQuestion && isEmptyChangeSet(plan.changeSet)) {
-      return <AppButton label="Done" onPress={showDropList} />;
+      return (
+        <>
+          <Notice tone="neutral">Nothing to import: no drop would change.</Notice>
+          <AppButton label="Done" onPress={showDropList} />
+        </>
+      );
     }
     return (
       <>

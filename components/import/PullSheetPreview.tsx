@@ -47,7 +47,7 @@ export function PullSheetPreview({ pullSheet, ...stepProps }: PullSheetPreviewPr
       getConfirmLabel={getConfirmLabel}
       describeOpenQuestion={({ elsewhereCables }) =>
         elsewhereCables.length > 0 && choices.elsewhereAnswer === null
-          ? 'Choose whether they are the same drops or new ones.'
+          ? 'Choose: the same drops, or new ones?'
           : null
       }
     >

@@ -4,7 +4,7 @@ import { STAGE_LABELS } from '../models/labels';
 import { getProjectContents, type Records } from '../records/records';
 import { normalizeName } from '../text/names';
 import { describeDrop, type ImportedDrop, type PreviewItem } from './importPlan';
-import { formatNames } from './namedDrops';
+import { formatNames, type NamedDrop } from './namedDrops';
 
 export interface NewRecords {
   dropItems: PreviewItem[];
@@ -13,8 +13,9 @@ export interface NewRecords {
   dropTypeCount: number;
 }
 
-function describeImportedDrop(drop: ImportedDrop): PreviewItem {
-  const description = [formatNames(drop), drop.location].filter(Boolean).join(' · ');
+function describeNewDrop(namedDrop: NamedDrop): PreviewItem {
+  const { drop } = namedDrop;
+  const description = [formatNames(namedDrop), drop.location].filter(Boolean).join(' · ');
   const stages = STAGES.filter((stage) => drop[stage]).map((stage) => STAGE_LABELS[stage]);
   return describeDrop(drop, `${description}\n${stages.join(', ')}`.trim());
 }
@@ -44,7 +45,7 @@ export class DropBuilder {
     this.firstSortOrder = idfs.reduce((order, idf) => Math.max(order, idf.sortOrder + 1), 0);
   }
 
-  private resolveIdfId(name: string | null): string | null {
+  private resolveIdf(name: string | null): Idf | null {
     if (name === null) return null;
     let idf = this.idfsByName.get(normalizeName(name));
     if (!idf) {
@@ -53,10 +54,10 @@ export class DropBuilder {
       this.idfsByName.set(normalizeName(name), idf);
       this.newIdfs.push(idf);
     }
-    return idf.id;
+    return idf;
   }
 
-  private resolveDropTypeId(name: string | null): string | null {
+  private resolveDropType(name: string | null): DropType | null {
     if (name === null) return null;
     let dropType = this.dropTypesByName.get(normalizeName(name));
     if (!dropType) {
@@ -64,14 +65,16 @@ export class DropBuilder {
       this.dropTypesByName.set(normalizeName(name), dropType);
       this.newDropTypes.push(dropType);
     }
-    return dropType.id;
+    return dropType;
   }
 
   addDrop(importedDrop: ImportedDrop): void {
+    const idf = this.resolveIdf(importedDrop.idfName);
+    const dropType = this.resolveDropType(importedDrop.dropTypeName);
     const values = {
       projectId: this.projectId,
-      idfId: this.resolveIdfId(importedDrop.idfName),
-      dropTypeId: this.resolveDropTypeId(importedDrop.dropTypeName),
+      idfId: idf?.id ?? null,
+      dropTypeId: dropType?.id ?? null,
       cableIds: importedDrop.cableIds,
       location: importedDrop.location,
       notes: importedDrop.notes,
@@ -82,8 +85,11 @@ export class DropBuilder {
       completeOverride: importedDrop.completeOverride,
       attention: importedDrop.attention,
     };
-    this.newDrops.push(buildDrop(values, this.context));
-    this.dropItems.push(describeImportedDrop(importedDrop));
+    const drop = buildDrop(values, this.context);
+    this.newDrops.push(drop);
+    this.dropItems.push(
+      describeNewDrop({ drop, idfName: idf?.name ?? null, dropTypeName: dropType?.name ?? null }),
+    );
   }
 
   describeNewRecords(): NewRecords {

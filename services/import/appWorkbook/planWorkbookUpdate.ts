@@ -10,7 +10,7 @@ import {
   type ImportPlan,
   type PreviewItem,
 } from '../importPlan';
-import { createWarningReporter, normalizeLine, quoteText, type RowWarning } from '../sheet';
+import { createWarningReporter, normalizeLine, type RowWarning } from '../sheet';
 import type { DropSheet, WorkbookRow } from './readDropSheets';
 
 export interface WorkbookUpdatePlan extends ImportPlan {
@@ -32,7 +32,7 @@ function isSameValue(left: FieldValue, right: FieldValue): boolean {
 
 function formatValue(value: FieldValue): string {
   if (typeof value === 'boolean') return value ? YES : NO;
-  return value === '' ? 'empty' : quoteText(value);
+  return value === '' ? 'empty' : `“${value}”`;
 }
 
 /** True when a row of `dropSheets` is a drop of the project, also one that was deleted since. */
@@ -60,7 +60,7 @@ function mergeRow(drop: Drop, { exported, edited }: WorkbookRow) {
       changeLines.push(`${label}: ${formatValue(drop[field])} → ${formatValue(value)}`);
     } else {
       conflictLines.push(
-        `${label} stays ${formatValue(drop[field])}. The workbook has ${formatValue(value)}.`,
+        `${label}: ${formatValue(drop[field])} on the phone, ${formatValue(value)} in the workbook`,
       );
     }
   }

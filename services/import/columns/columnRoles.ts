@@ -55,15 +55,15 @@ const HEADER_PATTERN_SOURCES: Record<ColumnRole, string[]> = {
     'service|servicetype|system|application|use|usage|function|purpose',
   ],
   location: [
-    `(destination|dest|to)(room|location)?|(drop|device|outlet|jack|field)?(location|loc)${IDENTIFIER}?`,
+    `(destination|dest|to)(room|location)?|(drop|device|outlet|jack|field|workarea|station)?(location|loc)${IDENTIFIER}?`,
     `(room|rm)(${IDENTIFIER}{1,2}|location|orlocation|area|description)?|locationroom|locationdescription`,
     `(area|space|workarea|place)${IDENTIFIER}?`,
   ],
-  notes: ['(field|install|installer|tech|additional)?(notes?|comments?|remarks?){1,2}'],
+  notes: ['(field|install|installer|tech|additional)?(notes?|comments?|remarks?){1,2}[1-9]?'],
   roughPulled: [
     `(date|cable)?(rough|roughin|roughedin|roughpull|roughpulled|pull|pulled)${STAGE_SUFFIX}`,
   ],
-  terminated: [`(date|cable)?(term|termed|terminate|terminated|termination)${STAGE_SUFFIX}`],
+  terminated: [`(date|cable)?(term|termd|termed|terminate|terminated|termination)${STAGE_SUFFIX}`],
   tested: [`(date|cable)?(test|tested|testing|certified)${STAGE_SUFFIX}`],
   patched: [`(date)?(patched|patching)${STAGE_SUFFIX}`, `patch${STAGE_SUFFIX}`],
   attention: ['(needs)?attention|attn|flag|flagged'],

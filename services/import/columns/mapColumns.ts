@@ -1,3 +1,4 @@
+import { MAX_DROP_SIZE } from '../../models/limits';
 import { getCellText, type SheetRow } from '../sheet';
 import {
   GENERIC_CABLE_RANK,
@@ -29,48 +30,40 @@ function listCandidates(headerKeys: readonly string[], role: ColumnRole): Candid
     .sort((left, right) => left.rank - right.rank || left.columnIndex - right.columnIndex);
 }
 
-/** Sets aside a column whose name suggests cable IDs and whose values do not, or that has none. */
-function filterCableCandidates(candidates: Candidate[], sampleRows: readonly SheetRow[]) {
-  const listValues = ({ columnIndex }: Candidate) =>
-    sampleRows.map(({ cells }) => getCellText(cells[columnIndex])).filter(Boolean);
-  const hasOnly = (candidate: Candidate, pattern: RegExp) =>
-    listValues(candidate).every((value) => pattern.test(value));
+function listValues({ columnIndex }: Candidate, rows: readonly SheetRow[]): string[] {
+  return rows.map(({ cells }) => getCellText(cells[columnIndex])).filter(Boolean);
+}
 
-  const possibleCandidates = candidates.filter(
-    (candidate) =>
-      listValues(candidate).length === 0 ||
-      !(
-        (candidate.rank > 0 && hasOnly(candidate, CABLE_MEDIUM)) ||
-        (candidate.rank >= GENERIC_CABLE_RANK && hasOnly(candidate, SMALL_COUNT))
-      ),
-  );
-  const likelyCandidates = possibleCandidates.filter(
-    (candidate) =>
-      !hasOnly(candidate, SMALL_COUNT) ||
-      (candidate.rank === 0 && listValues(candidate).length > 0),
-  );
-  const [best] = likelyCandidates.length > 0 ? likelyCandidates : possibleCandidates;
+/** A name can suggest cable IDs while the values are a medium, a row counter or a quantity. */
+function rateValues(candidate: Candidate, rows: readonly SheetRow[]) {
+  const values = listValues(candidate, rows);
+  if (values.length === 0) return 'unlikely';
+  if (candidate.rank === 0) return 'likely';
+  if (values.every((value) => CABLE_MEDIUM.test(value))) return 'impossible';
+  if (!values.every((value) => SMALL_COUNT.test(value))) return 'likely';
+  return candidate.rank >= GENERIC_CABLE_RANK ? 'impossible' : 'unlikely';
+}
+
+/** True for `Cable 2` beside `Cable 1` or `Cable`, and for a repeated name nearby with other IDs. */
+function isSameSet(best: Candidate, other: Candidate, rows: readonly SheetRow[]): boolean {
+  if (other.headerKey === best.headerKey) {
+    const isNearby = Math.abs(other.columnIndex - best.columnIndex) < MAX_DROP_SIZE;
+    return isNearby && listValues(other, rows).join() !== listValues(best, rows).join();
+  }
+  if (other.rank !== NUMBERED_CABLE_RANK) return `${other.headerKey}2` === best.headerKey;
+  const stem = best.rank === NUMBERED_CABLE_RANK ? best.headerKey.slice(0, 2) : best.headerKey;
+  return other.headerKey.startsWith(stem);
+}
+
+function selectCableCandidates(allCandidates: Candidate[], rows: readonly SheetRow[]) {
+  const candidates = allCandidates.filter((other) => rateValues(other, rows) !== 'impossible');
+  const best = candidates.find((other) => rateValues(other, rows) === 'likely') ?? candidates[0];
   if (!best) return [];
-  // "Cable ID" followed by "Cable ID 2" is a numbered set, but not when there is a "Cable 1" too.
-  const isNumberedSet = (candidate: Candidate) =>
-    candidate.rank === NUMBERED_CABLE_RANK &&
-    (best.rank === NUMBERED_CABLE_RANK
-      ? candidate.headerKey.slice(0, 2) === best.headerKey.slice(0, 2)
-      : candidate.headerKey.startsWith(best.headerKey));
-  const unnumberedFirst = possibleCandidates.find(
-    ({ headerKey }) => `${headerKey}2` === best.headerKey,
-  );
-  return possibleCandidates.filter(
-    (candidate) =>
-      candidate === best ||
-      candidate === unnumberedFirst ||
-      isNumberedSet(candidate) ||
-      (candidate.headerKey === best.headerKey && candidate.columnIndex - best.columnIndex < 4),
-  );
+  return candidates.filter((other) => other === best || isSameSet(best, other, rows));
 }
 
 function selectCandidates(role: ColumnRole, candidates: Candidate[], rows: readonly SheetRow[]) {
-  if (role === 'cableId') return filterCableCandidates(candidates, rows);
+  if (role === 'cableId') return selectCableCandidates(candidates, rows);
   if (role === 'notes' || role === 'testDate') return candidates;
   const [best] = candidates;
   if (role !== 'location' || !best) return candidates.slice(0, 1);

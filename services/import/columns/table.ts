@@ -1,4 +1,4 @@
-import { normalizeLine, getCellText, isFilled, type Sheet } from '../sheet';
+import { normalizeLine, getCellText, isFilled, type Sheet, type SheetRow } from '../sheet';
 import { countHeaderNames, getHeaderKey, type ColumnRole } from './columnRoles';
 import { mapColumns, type ColumnRoles } from './mapColumns';
 
@@ -47,33 +47,34 @@ export function buildTable(
   return { sheet, isIncluded: true, headerRowIndex, columnRoles };
 }
 
-/** Values such as `MDF` and `Drop 1` also read as column names, so a later row must be clearly better. */
+/** Counts the roles. Cable IDs count more, and the number of columns breaks a tie. */
 function scoreHeader({ sheet, headerRowIndex, columnRoles }: Table): number {
   const names = getHeaderNames(sheet, headerRowIndex);
   const roleCount = new Set(columnRoles.filter(Boolean)).size;
-  const idNames = names.filter((_, index) => columnRoles[index] === 'cableId');
-  const [firstIdName] = idNames;
-  if (firstIdName === undefined) return roleCount > 1 ? roleCount : 0;
-  if (idNames.length === 1 && /\d/.test(firstIdName) && roleCount < 3) return 0;
+  const [idName, secondIdName] = names.filter((_, index) => columnRoles[index] === 'cableId');
+  if (idName === undefined) return roleCount > 1 ? roleCount : 0;
+  // A lone "Drop 1" is a cable ID, not the name of a column.
+  if (secondIdName === undefined && /\d/.test(idName) && roleCount < 3) return 0;
   return roleCount + 2 + Math.min(names.filter(Boolean).length, 9) / 10;
+}
+
+/** True when `row` has a cable ID under a header that is too complete to be a title block. */
+function isDataRow({ columnRoles }: Table, { cells }: SheetRow): boolean {
+  const idText = getCellText(cells[columnRoles.indexOf('cableId')]);
+  const hasThreeRoles = new Set(columnRoles.filter(Boolean)).size > 2;
+  return hasThreeRoles && /\d/.test(idText) && countHeaderNames([idText]) === 0;
 }
 
 function detectTable(sheet: Sheet, roles: readonly ColumnRole[]): Table {
   let bestTable = buildTable(sheet, null, roles);
   let bestScore = 0;
-  sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).forEach(({ cells }, rowIndex) => {
-    if (countHeaderNames(cells.slice(0, MAX_COLUMN_COUNT)) === 0) return;
+  for (const [rowIndex, row] of sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+    if (isDataRow(bestTable, row)) break;
+    if (countHeaderNames(row.cells.slice(0, MAX_COLUMN_COUNT)) === 0) continue;
     const table = buildTable(sheet, rowIndex, roles);
     const score = scoreHeader(table);
-    // Past a header with cable IDs come its data rows, and only its own second row can replace it.
-    const isPastData =
-      bestTable.columnRoles.includes('cableId') &&
-      bestScore >= 4 &&
-      listBodyRows(bestTable)
-        .slice(0, rowIndex - (bestTable.headerRowIndex ?? 0) - 1)
-        .some((row) => /\d/.test(getCellText(row.cells[bestTable.columnRoles.indexOf('cableId')])));
-    if (score > bestScore && !isPastData) [bestTable, bestScore] = [table, score];
-  });
+    if (score > bestScore) [bestTable, bestScore] = [table, score];
+  }
   return bestTable;
 }
 

@@ -17,11 +17,13 @@ function reportSkippedSheet({ sheet }: Table, warnings: RowWarning[]): void {
 /** A title is expected above the header. A row that looks like data there is reported. */
 function reportDataAboveHeader(table: Table, warnings: RowWarning[]): void {
   const { sheet, headerRowIndex, columnRoles } = table;
-  const filledCount = (row: SheetRow) =>
+  const countFilledCells = (row: SheetRow) =>
     row.cells.filter((cell, index) => columnRoles[index] && isFilled(cell)).length;
+  const [firstBodyRow] = listBodyRows(table);
+  const minFilledCount = Math.max(2, firstBodyRow ? countFilledCells(firstBodyRow) : 0);
   for (const row of sheet.rows.slice(0, headerRowIndex ?? 0)) {
     const idText = getCellText(row.cells[columnRoles.indexOf('cableId')]);
-    if (/^\S*\d\S*$/.test(idText) && filledCount(row) > 1) {
+    if (/^\S*\d\S*$/.test(idText) && countFilledCells(row) >= minFilledCount) {
       const message = `Skipped: ${quoteText(idText)} is above the header row.`;
       warnings.push({ sheetName: sheet.name, rowNumber: row.rowNumber, message });
     }

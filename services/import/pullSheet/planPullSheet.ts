@@ -113,7 +113,11 @@ export function planPullSheet(
 
   const builder = new DropBuilder(records, projectId, context);
   const warnings = [...pullSheet.warnings];
-  const rowsByDrop = assignMatches(matches, builder, warnings);
+  const rowsByDrop = assignMatches(
+    matches.filter((match) => !match.isElsewhere || choices.elsewhereAnswer !== null),
+    builder,
+    warnings,
+  );
   assertDropLimit(namedDrops.length, builder.newDrops.length);
   const { updatedDrops, locationChanges, progressChanges } = reviseDrops(rowsByDrop, choices);
 

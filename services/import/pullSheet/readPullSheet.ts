@@ -13,15 +13,9 @@ import { listBodyRows, type Table } from '../columns/table';
 import { hasDateLikeScheme } from '../corruptedIds';
 import type { ImportedDrop } from '../importPlan';
 import { getCableKey } from '../namedDrops';
-import {
-  normalizeLine,
-  formatRowReference,
-  getCellText,
-  isFilled,
-  quoteText,
-  type RowWarning,
-} from '../sheet';
+import { normalizeLine, formatRowReference, quoteText, type RowWarning } from '../sheet';
 import { groupLetteredRows } from './groupLetteredRows';
+import { createHeadingFinder } from './headingRows';
 import type { PullSheetOptions } from './pullSheetOptions';
 import { readCableIds } from './readCableIds';
 import { readRowValues } from './readRowValues';
@@ -34,26 +28,11 @@ export interface PullSheet {
 }
 
 const MAX_CABLE_COUNT = MAX_DROPS_PER_PROJECT * MAX_DROP_SIZE;
-const CLOSET_HEADING = /^(mdf|(idf|mdf|tr|closet)([ -]\w{1,2}|\d{1,2}[a-z]?)([.-]\w)?):?$/i;
-const AREA_HEADING =
-  /^(level|floor|building|bldg|wing|phase|area|page|sheet|rev|revision|notes?|end of)[ :.]|\b(floor|level|wing)$|^[#*=-]{1,}\s|:(\s|$)/i;
 
 function createTooManyDropsError(): UserError {
   return new UserError(
     `This file has more than ${formatNumber(MAX_DROPS_PER_PROJECT)} drops, which is the most that a project holds. Split it over several projects.`,
   );
-}
-
-const countFilledCells = ({ cells }: DataRow) => cells.filter(isFilled).length;
-
-/** The text of a row that only divides the table, such as "Level 2" or "IDF-3", or null. */
-function findHeading(row: DataRow, hasSeveralColumns: boolean): string | null {
-  if (countFilledCells(row) !== 1) return null;
-  const text = normalizeLine(getCellText(row.cells.find(isFilled)));
-  const isProse = /^\D+$/.test(text) && text.includes(' ');
-  const isHeading =
-    AREA_HEADING.test(text) || (hasSeveralColumns && (isProse || CLOSET_HEADING.test(text)));
-  return isHeading ? text : null;
 }
 
 /** A row of more than four cables becomes several drops. */
@@ -77,7 +56,9 @@ function removeRepeatedCables(drop: ImportedDrop, row: DataRow, firstRows: Map<s
     const key = getCableKey(drop, cableId);
     const firstRow = firstRows.get(key);
     if (!firstRow) firstRows.set(key, row);
-    else if (firstRow !== row) {
+    else if (firstRow === row)
+      row.reportWarning(`${cableId} is in this row twice, and was read once.`);
+    else {
       const position =
         firstRow.sheetName === row.sheetName
           ? `row ${firstRow.rowNumber}`
@@ -98,7 +79,7 @@ function readTable(
   warnings: RowWarning[],
 ): ImportedDrop[] {
   const rows = listDataRows(table, PULL_SHEET_ROLES, warnings);
-  const hasSeveralColumns = rows.slice(0, 20).some((row) => countFilledCells(row) > 1);
+  const findHeading = createHeadingFinder(rows);
   const allowsDateLikeIds = rows.some((row) => hasDateLikeScheme(getCell(row, 'cableId')));
   const hasIdfColumn = table.columnRoles.includes('idf');
   const sheetName = normalizeLine(table.sheet.name ?? '').slice(0, MAX_IDF_NAME_LENGTH);
@@ -106,14 +87,14 @@ function readTable(
 
   const drops: ImportedDrop[] = [];
   for (const row of rows) {
-    const heading = findHeading(row, hasSeveralColumns);
+    const heading = findHeading(row);
     if (heading !== null) {
-      const isIdf = !hasIdfColumn && !options.idfNameForAll && CLOSET_HEADING.test(heading);
-      if (isIdf) sectionIdfName = heading.replace(':', '');
+      const isIdf = !hasIdfColumn && !options.idfNameForAll && heading.isCloset;
+      if (isIdf) sectionIdfName = heading.text;
       row.reportWarning(
         isIdf
-          ? `${quoteText(heading)} was read as the IDF of the rows below it.`
-          : `Skipped: ${quoteText(heading)} reads as a heading, not a cable ID.`,
+          ? `${quoteText(heading.text)} was read as the IDF of the rows below it.`
+          : `Skipped: ${quoteText(heading.text)} reads as a heading, not a cable ID.`,
       );
       continue;
     }

@@ -9,12 +9,10 @@ import { buildProjectWorkbook } from '../../../services/reports/workbook/project
 import { editXlsx, getImportFixturePath, setDropSheetCell } from '../../support/importFiles';
 import { chooseFiles } from '../support/files';
 import type { Scene } from '../support/scenes';
+import { tapButtons } from '../support/tapButtons';
 
 const PULL_SHEET_URL = '/projects/depot/import?data=sample';
 const RESULTS_URL = '/projects/northgate/import-results?data=sample';
-
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).tap();
 
 async function chooseFile(page: Page, name: string, content: Uint8Array | string) {
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
@@ -30,7 +28,7 @@ const waitForPreview = (page: Page) => page.getByRole('heading', { name: 'Previe
 
 async function openPreview(page: Page, name: string, content?: string) {
   await openColumns(page, name, content);
-  await tapButton(page, 'Preview');
+  await tapButtons(page, 'Preview');
   await waitForPreview(page);
 }
 
@@ -85,7 +83,7 @@ export const scenes: Scene[] = [
     name: 'paste',
     url: PULL_SHEET_URL,
     prepare: async (page) => {
-      await tapButton(page, 'Paste rows');
+      await tapButtons(page, 'Paste rows');
       await page
         .getByRole('textbox', { name: 'Rows' })
         .fill('Cable ID\tRoom\n214A\t214\n214B\t214');
@@ -110,7 +108,7 @@ export const scenes: Scene[] = [
     url: PULL_SHEET_URL,
     prepare: async (page) => {
       await openColumns(page, 'no-header.csv');
-      await tapButton(page, 'Column A: Not imported');
+      await tapButtons(page, 'Column A: Not imported');
       await page.getByRole('radio', { name: 'Cable ID' }).waitFor();
     },
   },
@@ -128,7 +126,7 @@ export const scenes: Scene[] = [
         (number) => `C-${number},IDF-${1 + (number % 5)},Room ${number}`,
       );
       await openPreview(page, 'school.csv', `Cable ID,IDF,Room\n${rows}`);
-      await tapButton(page, 'Show all 1,400');
+      await tapButtons(page, 'Show all 1,400');
       await page.getByText('C-8', { exact: true }).waitFor();
     },
   },
@@ -165,7 +163,7 @@ export const scenes: Scene[] = [
     url: `${PULL_SHEET_URL}&fault=write`,
     prepare: async (page) => {
       await openPreview(page, 'one-row-per-drop.csv');
-      await tapButton(page, 'Import 3 drops');
+      await tapButtons(page, 'Import 3 drops');
       await page.getByRole('alert').waitFor();
     },
   },
@@ -203,7 +201,7 @@ export const scenes: Scene[] = [
     url: '/projects/emptyProject/import?data=extreme',
     prepare: async (page) => {
       await openPreview(page, 'sheet-per-idf.xlsx');
-      await tapButton(page, 'Import 8 drops');
+      await tapButtons(page, 'Import 8 drops');
       await page.getByRole('button', { name: 'Undo' }).waitFor();
       await page.goto('/projects/emptyProject/import-results');
       await openPreview(page, 'closet.csv', 'Cable ID,Summary\n001A,PASS');

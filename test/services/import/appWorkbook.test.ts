@@ -94,7 +94,7 @@ describe('a returned workbook', () => {
 
     expect(drops[0]?.location).toBe('Dock');
     expect(plan.conflicts).toEqual([
-      { subject: 'C-001', detail: 'Location stays “Dock”. The workbook has “Office”.' },
+      { subject: 'C-001', detail: 'Location: “Dock” on the phone, “Office” in the workbook' },
     ]);
   });
 

@@ -179,6 +179,19 @@ describe('table layouts', () => {
     expect(drops.map(({ idf }) => idf)).toEqual(['IDF-1', 'IDF-2']);
   });
 
+  it('takes a lone closet name for a cable ID when the other IDs have its form', async () => {
+    const { cableIds } = await readLines('Jack,Room', 'MDF-01,101', 'MDF-02,');
+
+    expect(cableIds).toEqual(['MDF-01', 'MDF-02']);
+  });
+
+  it('reads an ID once when the columns of both ends show it', async () => {
+    expect(await readLines('Label,Room,Label', 'A-01,101,A-01')).toMatchObject({
+      cableIds: ['A-01'],
+      warningRowNumbers: [],
+    });
+  });
+
   it('reads two tables side by side', async () => {
     const { drops } = await readLines('Jack,Room,,Jack,Room', 'A-01,101,,B-01,201', 'A-02,102,,,');
 
