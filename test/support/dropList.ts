@@ -29,17 +29,19 @@ export function listRowLabels(): string[] {
     .map((row) => row.props.accessibilityLabel);
 }
 
-export async function fireRowEvent(label: string, eventName: string, event?: unknown) {
+export async function fireControlEvent(label: string, eventName: string, event?: unknown) {
   fireEvent(screen.getByLabelText(label), eventName, event);
   await advanceTimers();
 }
 
-export const longPressRow = (label: string) => fireRowEvent(label, 'longPress');
-export const swipeRow = (label: string) => fireRowEvent(label, 'swipeableWillOpen');
+/** By label, because a row's badge gives the row the same accessible name as the chip. */
+export const pressChip = (label: string) => fireControlEvent(label, 'press');
+export const longPressRow = (label: string) => fireControlEvent(label, 'longPress');
+export const swipeRow = (label: string) => fireControlEvent(label, 'swipeableWillOpen');
 
 export async function scrollToRow(rowIndex: number): Promise<void> {
   const [label] = listRowLabels();
-  await fireRowEvent(label!, 'scroll', {
+  await fireControlEvent(label!, 'scroll', {
     nativeEvent: {
       contentOffset: { x: 0, y: rowIndex * 100 },
       contentSize: { width: 400, height: 100_000 },

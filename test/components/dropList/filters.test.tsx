@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { enterText, pressButtons, pressControl } from '../../support/actions';
 import { buildTestDrop, buildTestDropType, buildTestIdf } from '../../support/builders';
-import { DROP_LIST_URL, listRowLabels, renderDropList } from '../../support/dropList';
+import { DROP_LIST_URL, listRowLabels, pressChip, renderDropList } from '../../support/dropList';
 
 function renderThreeDrops() {
   const drops = [
@@ -25,7 +25,7 @@ async function markTestedUnderNeedsTesting() {
 
 test('a search without matches offers to clear itself and the filters', async () => {
   await renderThreeDrops();
-  await pressButtons('Attention');
+  await pressChip('Attention');
   await enterText('Search drops', 'lobby');
   expect(screen.getByText('No matches')).toBeOnTheScreen();
   await pressButtons('Clear filters');
@@ -52,7 +52,8 @@ test('the type filter lists the drops of that type', async () => {
 
 test('one tap clears every filter, also while Undo is offered', async () => {
   await renderThreeDrops();
-  await pressButtons('Attention', 'Incomplete');
+  await pressChip('Attention');
+  await pressButtons('Incomplete');
   await pressControl('checkbox', 'Tested, C-003');
   await pressButtons('Clear all filters');
   expect(listRowLabels()).toHaveLength(3);
@@ -70,7 +71,7 @@ test('a restart keeps the filters and the sort, and not the search', async () =>
 
 test('a number on the overview replaces the search and the filters', async () => {
   await renderThreeDrops();
-  await pressButtons('Attention');
+  await pressChip('Attention');
   await enterText('Search drops', 'gym');
   await pressControl('tab', 'Overview');
   await pressButtons(/^IDF-1, /);

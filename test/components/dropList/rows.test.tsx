@@ -10,7 +10,7 @@ import {
   buildTestProject,
   buildTestTemplate,
 } from '../../support/builders';
-import { fireRowEvent, renderDropList, swipeRow } from '../../support/dropList';
+import { fireControlEvent, renderDropList, swipeRow } from '../../support/dropList';
 import { advanceTimers } from '../../support/renderApp';
 
 test('both drops of a conflict show the Duplicate badge', async () => {
@@ -70,7 +70,7 @@ describe('attention', () => {
 
   test('an accessibility action flags the drop', async () => {
     const { readStoredDrops } = await renderDropList(buildTestDrops(1));
-    await fireRowEvent('C-001', 'accessibilityAction', {
+    await fireControlEvent('C-001', 'accessibilityAction', {
       nativeEvent: { actionName: 'attention' },
     });
     expect(await readStoredDrops()).toMatchObject([{ attention: true }]);

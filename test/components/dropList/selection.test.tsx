@@ -9,7 +9,7 @@ import {
   buildTestDropType,
   buildTestIdf,
 } from '../../support/builders';
-import { listRowLabels, longPressRow, renderDropList } from '../../support/dropList';
+import { listRowLabels, longPressRow, pressChip, renderDropList } from '../../support/dropList';
 import { advanceTimers } from '../../support/renderApp';
 
 const selectAllRows = () => pressButtons('Select', /^Select all/);
@@ -43,7 +43,8 @@ if (Platform.OS === 'android') {
 test('Select all takes only the filtered drops', async () => {
   const drops = [...buildTestDrops(2, { attention: true }), buildTestDrop({ cableIds: ['C-003'] })];
   const { readStoredDrops } = await renderDropList(drops);
-  await pressButtons('Attention', 'Select', 'Select all 2');
+  await pressChip('Attention');
+  await pressButtons('Select', 'Select all 2');
   await pressControl('checkbox', 'Tested, 2 drops');
   expect((await readStoredDrops()).map((drop) => drop.tested)).toEqual([true, true, false]);
 });
