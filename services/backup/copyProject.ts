@@ -25,7 +25,7 @@ export function moveMediaPath(path: string, projectId: string): string {
 
 /**
  * Gives every record a new ID, and the project a name that none of `otherProjects` has. The copy
- * has no tombstones, since it never merges with the files of the original.
+ * has no tombstones or hidden merge state, since it never merges with the files of the original.
  */
 export function copyProject(
   { project, contents: { drops, idfs, mediaItems } }: ProjectWithContents,
@@ -38,13 +38,21 @@ export function copyProject(
   return {
     project: { ...project, id: projectId, name: buildCopyName(project.name, otherProjects) },
     contents: {
-      idfs: idfs.map((idf) => ({ ...idf, id: mapId(idf.id), projectId })),
+      idfs: idfs.map((idf) => ({
+        ...idf,
+        id: mapId(idf.id),
+        projectId,
+        aliases: undefined,
+        deletedAt: undefined,
+      })),
       drops: drops.map((drop) => ({
         ...drop,
         id: mapId(drop.id),
         projectId,
         idfId: drop.idfId && mapId(drop.idfId),
         pin: drop.pin && { ...drop.pin, mediaId: mapId(drop.pin.mediaId) },
+        aliasIdfId: undefined,
+        hiddenPin: undefined,
       })),
       mediaItems: mediaItems.map((item) => ({
         ...item,
@@ -54,6 +62,7 @@ export function copyProject(
         displayPath: moveMediaPath(item.displayPath, projectId),
         thumbnailPath: moveMediaPath(item.thumbnailPath, projectId),
         dropIds: item.dropIds.map(mapId),
+        hiddenDropIds: undefined,
         linkUpdatedAt: Object.fromEntries(
           Object.entries(item.linkUpdatedAt)
             .filter(([dropId]) => newIds.has(dropId))

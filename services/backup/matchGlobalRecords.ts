@@ -26,13 +26,14 @@ export function matchDropTypes(
   const idsByName = new Map(phoneTypes.map(({ id, name }) => [normalizeName(name), id]));
   const phoneIds = new Map<string, string>();
   const addedTypes: DropType[] = [];
-  for (const { id, name } of fileTypes) {
+  for (const fileType of fileTypes) {
+    const { id, name } = fileType;
     const isRenamed = phoneTypesById.has(id);
     let phoneId = idsByName.get(normalizeName(name));
     if (!phoneId && (!isRenamed || usedIds.has(id))) {
       phoneId = isRenamed ? generateId() : id;
       idsByName.set(normalizeName(name), phoneId);
-      addedTypes.push({ id: phoneId, name });
+      addedTypes.push({ ...fileType, id: phoneId });
     }
     phoneIds.set(id, phoneId ?? id);
   }

@@ -1,4 +1,4 @@
-import type { Drop, Project } from '../models/entities';
+import type { Project } from '../models/entities';
 import type { ChangeSet } from '../records/changeSet';
 import { listMediaPaths } from '../records/mediaPaths';
 import {
@@ -19,21 +19,16 @@ export interface RestorePlan {
   mediaCopies: MediaCopy[];
 }
 
-/** The time of the pin goes too, so that a later merge does not take this for its removal. */
-function forgetPin(drop: Drop): Drop {
-  const fieldUpdatedAt = { ...drop.fieldUpdatedAt };
-  delete fieldUpdatedAt.pin;
-  return { ...drop, pin: null, fieldUpdatedAt };
-}
-
-/** Leaves out the media items whose files the archive lacks, and the pins on them. */
+/** Leaves out the media items whose files the archive lacks, and hides the pins on them. */
 export function getRestorableContents(archive: Archive, projectId: string): ProjectContents {
   const contents = getProjectContents(archive.records, projectId);
   const mediaItems = contents.mediaItems.filter((item) => hasMediaFiles(archive.mediaFiles, item));
   if (mediaItems.length === contents.mediaItems.length) return contents;
   const itemsById = indexById(mediaItems);
   const drops = contents.drops.map((drop) =>
-    drop.pin && !itemsById.has(drop.pin.mediaId) ? forgetPin(drop) : drop,
+    drop.pin && !itemsById.has(drop.pin.mediaId)
+      ? { ...drop, pin: null, hiddenPin: drop.pin }
+      : drop,
   );
   return { ...contents, drops, mediaItems };
 }

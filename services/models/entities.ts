@@ -34,11 +34,16 @@ export interface Idf extends VersionedRecord<IdfField> {
   projectId: string;
   name: string;
   sortOrder: number;
+  /** Set when another phone deleted this IDF, and it stays only because it has drops. */
+  deletedAt?: Timestamp;
+  /** The IDFs of the same name from other phones, which are shown as this one. */
+  aliases?: Idf[];
 }
 
 export interface DropType {
   id: string;
   name: string;
+  renamedAt?: Timestamp;
 }
 
 /** A position on a plan, as fractions from 0 to 1 of the image's width and height. */
@@ -67,6 +72,12 @@ export interface Drop extends DropValues, VersionedRecord<DropField> {
   /** When each stage that is on was set. Absent when the date is unknown. */
   stageCompletedAt: Partial<Record<Stage, Timestamp>>;
   pin: Pin | null;
+  /** The IDF that the drop was assigned to, when that is one of the `aliases` of `idfId`. */
+  aliasIdfId?: string;
+  /** The pin, while its plan is deleted or not on this phone. `pin` is then null. */
+  hiddenPin?: Pin;
+  /** The type of a deleted drop, when this phone has no type of that name. */
+  hiddenDropType?: DropType;
 }
 
 export interface Template {
@@ -95,6 +106,8 @@ export interface MediaItem extends VersionedRecord<MediaField> {
   height: number;
   caption: string;
   dropIds: string[];
+  /** The links to deleted drops, which return if a merge brings the drop back. */
+  hiddenDropIds?: string[];
   /** By drop ID: when the link was last made or removed. */
   linkUpdatedAt: Record<string, Timestamp>;
 }
@@ -105,7 +118,8 @@ interface TombstoneOf<Collection extends string, DeletedRecord> {
   projectId: string;
   collection: Collection;
   record: DeletedRecord;
-  deletedAt: Timestamp;
+  /** Null for a media item that is not deleted, but whose files have not reached this phone. */
+  deletedAt: Timestamp | null;
 }
 
 /** Keeps a deletion, so that merging another phone's file does not bring the record back. */

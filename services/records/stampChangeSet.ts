@@ -52,7 +52,7 @@ function stampItem<Field extends string, Item extends Versioned<Field>>(
   tombstone: Tombstone | undefined,
   now: Timestamp,
 ): Item[] {
-  if (tombstone) return [stampExistence(next, tombstone.deletedAt, now)];
+  if (tombstone) return [stampExistence(next, tombstone.deletedAt ?? getLatestTime(next), now)];
   if (!previous) return [next];
   const changedFields = listChangedFields(fields, previous, next);
   return changedFields.length > 0 ? [stampFields(previous, next, changedFields, now)] : [];

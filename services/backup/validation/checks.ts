@@ -26,6 +26,10 @@ export function allowNull(check: Check): Check {
   return (value) => value === null || check(value);
 }
 
+export function allowUndefined(check: Check): Check {
+  return (value) => value === undefined || check(value);
+}
+
 export function matchText(maxLength: number): Check {
   return (value) => typeof value === 'string' && value.length <= maxLength;
 }
@@ -66,11 +70,14 @@ export function createInvalidFieldFinder<Item>(shape: Shape<Item>): InvalidField
   const fields = Object.keys(shape);
   const checks: Check[] = Object.values(shape);
   return (item) => {
+    let definedCount = 0;
     for (let index = 0; index < fields.length; index++) {
-      if (!checks[index]!(item[fields[index]!])) return fields[index];
+      const value = item[fields[index]!];
+      if (!checks[index]!(value)) return fields[index];
+      if (value !== undefined) definedCount++;
     }
     const itemFields = Object.keys(item);
-    if (itemFields.length > fields.length) {
+    if (itemFields.length > definedCount) {
       for (const field of itemFields) if (!fields.includes(field)) delete item[field];
     }
     return undefined;

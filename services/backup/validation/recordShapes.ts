@@ -18,6 +18,7 @@ import { getMediaDirectoryPath, listMediaPaths } from '../../records/mediaPaths'
 import type { CollectionTypes } from '../../records/records';
 import {
   allowNull,
+  allowUndefined,
   createInvalidFieldFinder,
   isBoolean,
   isId,
@@ -52,6 +53,20 @@ const datedShape = { id: isId, createdAt: isTimestamp, updatedAt: isTimestamp };
 function createVersionedShape(fields: readonly string[]) {
   return { ...datedShape, fieldUpdatedAt: matchTimestampMap(matchOneOf([...fields, 'exists'])) };
 }
+
+const isPin = matchShape<Pin>({ mediaId: isId, x: matchNumber(0, 1), y: matchNumber(0, 1) });
+const dropTypeShape: Shape<DropType> = {
+  id: isId,
+  name: matchName(limits.MAX_DROP_TYPE_NAME_LENGTH),
+  renamedAt: allowUndefined(isTimestamp),
+};
+const aliasIdfShape: Shape<Omit<Idf, 'aliases'>> = {
+  ...createVersionedShape(IDF_FIELDS),
+  projectId: isId,
+  name: matchName(limits.MAX_IDF_NAME_LENGTH),
+  sortOrder: matchInteger(Number.MIN_SAFE_INTEGER),
+  deletedAt: allowUndefined(isTimestamp),
+};
 
 /** `findInconsistentField` compares fields, and runs only on an item whose fields are each valid. */
 function defineRecord<Item>(
@@ -93,10 +108,7 @@ export const INVALID_FIELD_FINDERS: Record<keyof CollectionTypes, InvalidFieldFi
     client: allowNull(matchText(limits.MAX_CLIENT_LENGTH)),
     archived: isBoolean,
   }),
-  dropTypes: defineRecord<DropType>({
-    id: isId,
-    name: matchName(limits.MAX_DROP_TYPE_NAME_LENGTH),
-  }),
+  dropTypes: defineRecord<DropType>(dropTypeShape),
   templates: defineRecord<Template>({
     id: isId,
     name: matchName(limits.MAX_TEMPLATE_NAME_LENGTH),
@@ -104,12 +116,11 @@ export const INVALID_FIELD_FINDERS: Record<keyof CollectionTypes, InvalidFieldFi
     dropTypeId: isReference,
     defaultFlags: matchShape<StageFlags>(stageFlagsShape),
   }),
-  idfs: defineRecord<Idf>({
-    ...createVersionedShape(IDF_FIELDS),
-    projectId: isId,
-    name: matchName(limits.MAX_IDF_NAME_LENGTH),
-    sortOrder: matchInteger(Number.MIN_SAFE_INTEGER),
-  }),
+  idfs: defineRecord<Idf>(
+    { ...aliasIdfShape, aliases: allowUndefined(matchArray(matchShape(aliasIdfShape))) },
+    (idf) =>
+      idf.aliases?.some((alias) => alias.projectId !== idf.projectId) ? 'aliases' : undefined,
+  ),
   drops: defineRecord<Drop>(
     {
       ...createVersionedShape(DROP_FIELDS),
@@ -124,9 +135,10 @@ export const INVALID_FIELD_FINDERS: Record<keyof CollectionTypes, InvalidFieldFi
       attention: isBoolean,
       notes: matchText(limits.MAX_NOTES_LENGTH),
       stageCompletedAt: matchTimestampMap(matchOneOf(STAGES)),
-      pin: allowNull(
-        matchShape<Pin>({ mediaId: isId, x: matchNumber(0, 1), y: matchNumber(0, 1) }),
-      ),
+      pin: allowNull(isPin),
+      aliasIdfId: allowUndefined(isId),
+      hiddenPin: allowUndefined(isPin),
+      hiddenDropType: allowUndefined(matchShape(dropTypeShape)),
     },
     (drop) => (drop.size === drop.cableIds.length ? undefined : 'size'),
   ),
@@ -142,6 +154,7 @@ export const INVALID_FIELD_FINDERS: Record<keyof CollectionTypes, InvalidFieldFi
       height: matchInteger(1),
       caption: matchText(limits.MAX_CAPTION_LENGTH),
       dropIds: matchArray(isId),
+      hiddenDropIds: allowUndefined(matchArray(isId)),
       linkUpdatedAt: matchTimestampMap(isId),
     },
     (item) => (hasOwnMediaPaths(item) ? undefined : 'filePath'),
@@ -152,7 +165,7 @@ export const INVALID_FIELD_FINDERS: Record<keyof CollectionTypes, InvalidFieldFi
       projectId: isId,
       collection: matchOneOf(['drops', 'idfs', 'mediaItems']),
       record: isObject,
-      deletedAt: isTimestamp,
+      deletedAt: allowNull(isTimestamp),
     },
     findInconsistentTombstoneField,
   ),

@@ -136,7 +136,11 @@ test('a project shared without media has no media items and no pins', async () =
 
   const { drops, mediaItems } = getProjectContents(await phone.readStoredRecords(), 'project1');
   expect(mediaItems).toEqual([]);
-  expect(drops[0]).toEqual({ ...ORIGINAL_CONTENTS.drops[0], pin: null, fieldUpdatedAt: {} });
+  expect(drops[0]).toEqual({
+    ...ORIGINAL_CONTENTS.drops[0],
+    pin: null,
+    hiddenPin: ORIGINAL_CONTENTS.drops[0]?.pin,
+  });
 });
 
 test.each<[string, (services: TestPhone['services']) => void, string]>([
