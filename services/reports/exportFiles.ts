@@ -3,6 +3,7 @@ import { SaveError } from '../models/errors';
 import { getProjectContents, type Records } from '../records/records';
 import { buildFileName, type FileNameParts } from '../sharing/fileName';
 import { createSharedFileUri } from '../sharing/sharedFiles';
+import { waitForRender } from '../tasks/waitForRender';
 import { formatCount, formatNumber } from '../text/format';
 import { buildLabelList } from './labelList';
 import { getPaperSize, type PaperSize } from './paperSize';
@@ -12,8 +13,6 @@ import { loadReportPhotos } from './pdf/reportPhotos';
 import { getGroupReport, getProjectReport } from './reportData';
 import { buildGroupWorkbook } from './workbook/groupWorkbook';
 import { buildProjectWorkbook } from './workbook/projectWorkbook';
-
-const STEP_RENDER_DELAY_MS = 20;
 
 const MIME_TYPES = {
   pdf: 'application/pdf',
@@ -156,8 +155,7 @@ export function createExportFile(
     startStep: async (message, fraction) => {
       if (!onProgress) return;
       onProgress({ message, fraction });
-      // Only a timer lets the screen render; a microtask does not.
-      await new Promise((resolve) => setTimeout(resolve, STEP_RENDER_DELAY_MS));
+      await waitForRender();
     },
   };
   switch (request.format) {

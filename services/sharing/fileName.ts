@@ -12,7 +12,7 @@ const FALLBACK_NAME = 'Export';
 /** Characters that a file system or a URI reserves, controls, and direction overrides. */
 const UNSAFE_CHARACTERS =
   /[\u0000-\u001f\u007f-\u009f"#%*/:<>?[\\\]^`{|}\u202a-\u202e\u2066-\u2069]/g;
-const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 
 export interface FileNameParts {
   /** The user's own text, such as a project name. */
@@ -26,9 +26,10 @@ export interface FileNameParts {
 
 /** Gives `Northgate High School progress report 2027-01-10.pdf`, valid on every platform. */
 export function buildFileName({ name, description, date, extension }: FileNameParts): string {
-  const cleanName = name
+  const cleanName = Array.from(name)
+    .filter((character) => !LONE_SURROGATE.test(character))
+    .join('')
     .replace(UNSAFE_CHARACTERS, ' ')
-    .replace(LONE_SURROGATES, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[ .]+/, '');
   const maxLength = THREE_BYTE_CHARACTER.test(cleanName)
