@@ -1,6 +1,7 @@
 import {
   STAGES,
   type DropField,
+  type Idf,
   type IdfField,
   type MediaField,
   type ProjectField,
@@ -56,4 +57,9 @@ export function getLatestTime(item: VersionedRecord<string>): Timestamp {
 /** Returns `now`, or 1 ms after `replacedTime` when the device clock is not past it. */
 export function getTimeAfter(replacedTime: Timestamp, now: Timestamp): Timestamp {
   return now > replacedTime ? now : new Date(Date.parse(replacedTime) + 1).toISOString();
+}
+
+/** The separately created IDFs that `idf` stands for, itself first. */
+export function listIdfMembers({ aliases = [], ...idf }: Idf): Idf[] {
+  return [idf, ...aliases];
 }

@@ -1,62 +1,25 @@
 import type {
-  Drop,
-  MediaItem,
+  DropType,
+  Idf,
   Project,
   Timestamp,
   Tombstone,
   VersionedRecord,
 } from '../models/entities';
-import { listChangedItems, type ChangeSet } from './changeSet';
+import type { ChangeSet } from './changeSet';
 import {
-  DROP_FIELDS,
-  getFieldTime,
   getLatestTime,
   getTimeAfter,
   IDF_FIELDS,
   listChangedFields,
-  MEDIA_FIELDS,
+  listIdfMembers,
   PROJECT_FIELDS,
 } from './fieldVersions';
-import { findById, indexById, type Records } from './records';
+import { findById, type Records } from './records';
+import { stampDrops } from './stampDrops';
+import { stampExistence, stampFields } from './stampFields';
+import { stampMediaItems } from './stampMediaItems';
 import { findStoredItems } from './storedItems';
-
-type Versioned<Field extends string> = VersionedRecord<Field> & Record<Field, unknown>;
-
-function stampFields<Field extends string, Item extends Versioned<Field>>(
-  previous: Item,
-  next: Item,
-  changedFields: readonly Field[],
-  now: Timestamp,
-): Item {
-  const fieldUpdatedAt: VersionedRecord<Field>['fieldUpdatedAt'] = { ...previous.fieldUpdatedAt };
-  for (const field of changedFields) {
-    fieldUpdatedAt[field] = getTimeAfter(getFieldTime(previous, field), now);
-  }
-  return { ...next, updatedAt: now, fieldUpdatedAt };
-}
-
-function stampExistence<Item extends VersionedRecord<string>>(
-  item: Item,
-  replacedTime: Timestamp,
-  now: Timestamp,
-): Item {
-  const exists = getTimeAfter(replacedTime, now);
-  return { ...item, updatedAt: now, fieldUpdatedAt: { ...item.fieldUpdatedAt, exists } };
-}
-
-/** Returns the version of `next` to store, or no element when it equals `previous`. */
-function stampItem<Field extends string, Item extends Versioned<Field>>(
-  fields: readonly Field[],
-  previous: Item | undefined,
-  next: Item,
-  tombstone: Tombstone | undefined,
-  now: Timestamp,
-): Item[] {
-  if (tombstone) return [stampExistence(next, tombstone.deletedAt ?? getLatestTime(next), now)];
-  if (!previous) return [next];
-  const changedFields = listChangedFields(fields, previous, next);
-  return changedFields.length > 0 ? [stampFields(previous, next, changedFields, now)] : [];
-}
 
 function stampProject(previous: Project | undefined, next: Project, now: Timestamp): Project[] {
   if (!previous) return [next];
@@ -68,53 +31,49 @@ function stampProject(previous: Project | undefined, next: Project, now: Timesta
   return isUnchanged ? [] : [stampFields(previous, next, changedFields, now)];
 }
 
-function listChangedLinks(previous: MediaItem | undefined, next: MediaItem): string[] {
-  const previousIds = new Set(previous?.dropIds);
-  const nextIds = new Set(next.dropIds);
-  return [...previousIds, ...nextIds].filter((id) => previousIds.has(id) !== nextIds.has(id));
+function stampDropType(previous: DropType | undefined, next: DropType, now: Timestamp): DropType[] {
+  if (!previous) return [next];
+  if (previous.name === next.name) return [];
+  return [{ ...next, renamedAt: getTimeAfter(previous.renamedAt ?? '', now) }];
 }
 
-function stampMediaItems(
-  records: Records,
-  put: readonly MediaItem[],
-  tombstones: Map<string, Tombstone>,
+/** A new name also goes to the aliases, which would otherwise separate at the next merge. */
+function stampIdf(
+  previous: Idf | undefined,
+  next: Idf,
+  tombstone: Tombstone | undefined,
   now: Timestamp,
-) {
-  const storedItems = findStoredItems(records, 'mediaItems', put);
-  const relinkedDrops: Pick<Drop, 'id' | 'projectId'>[] = [];
-  const mediaItems = put.flatMap((next) => {
-    const previous = storedItems.get(next.id);
-    const stampedItems = stampItem(MEDIA_FIELDS, previous, next, tombstones.get(next.id), now);
-    const linkUpdatedAt = { ...previous?.linkUpdatedAt };
-    const changedDropIds = listChangedLinks(previous, next);
-    if (changedDropIds.length === 0) return stampedItems;
-    for (const dropId of changedDropIds) {
-      const replacedTime = linkUpdatedAt[dropId];
-      linkUpdatedAt[dropId] = replacedTime ? getTimeAfter(replacedTime, now) : now;
-      relinkedDrops.push({ id: dropId, projectId: next.projectId });
-    }
-    const mediaItem = stampedItems[0] ?? stampFields(previous ?? next, next, [], now);
-    return [{ ...mediaItem, linkUpdatedAt }];
-  });
-  return { mediaItems, relinkedDrops };
+): Idf[] {
+  if (!previous) return [tombstone ? stampExistence(next, now, tombstone.deletedAt) : next];
+  const changedFields = listChangedFields(IDF_FIELDS, previous, next);
+  if (changedFields.length === 0) return [];
+
+  const idf = stampFields(previous, next, changedFields, now);
+  if (previous.aliases && changedFields.includes('name')) {
+    idf.aliases = previous.aliases.map((alias) =>
+      stampFields(alias, { ...alias, name: next.name }, ['name'], now),
+    );
+  }
+  return [previous.deletedAt ? stampExistence(idf, now, previous.deletedAt) : idf];
 }
 
 function buildTombstones({ drops, idfs, mediaItems }: ChangeSet, now: Timestamp): Tombstone[] {
   const describeDeletion = <Item extends VersionedRecord<string> & { projectId: string }>(
     record: Item,
+    earlierDeletedAt = '',
   ) => ({
     id: record.id,
     projectId: record.projectId,
     record,
-    deletedAt: getTimeAfter(getLatestTime(record), now),
+    deletedAt: getTimeAfter(getLatestTime(record), getTimeAfter(earlierDeletedAt, now)),
   });
   return [
     ...(drops?.remove ?? []).map((drop) => ({
       ...describeDeletion(drop),
       collection: 'drops' as const,
     })),
-    ...(idfs?.remove ?? []).map((idf) => ({
-      ...describeDeletion(idf),
+    ...(idfs?.remove ?? []).flatMap(listIdfMembers).map(({ deletedAt, ...idf }) => ({
+      ...describeDeletion(idf, deletedAt),
       collection: 'idfs' as const,
     })),
     ...(mediaItems?.remove ?? []).map((item) => ({
@@ -129,42 +88,39 @@ function buildTombstones({ drops, idfs, mediaItems }: ChangeSet, now: Timestamp)
  * tombstones. It omits records that did not change, and updates a drop whose photo links changed.
  */
 export function stampChangeSet(records: Records, changeSet: ChangeSet, now: Timestamp): ChangeSet {
-  const drops = changeSet.drops?.put ?? [];
-  const idfs = changeSet.idfs?.put ?? [];
-  const putMediaItems = changeSet.mediaItems?.put ?? [];
-  const tombstones = findStoredItems(records, 'tombstones', [...drops, ...idfs, ...putMediaItems]);
-  const storedDrops = findStoredItems(records, 'drops', drops);
-  const storedIdfs = findStoredItems(records, 'idfs', idfs);
-
-  const stampedDrops = drops.flatMap((drop) =>
-    stampItem(DROP_FIELDS, storedDrops.get(drop.id), drop, tombstones.get(drop.id), now),
-  );
-  const { mediaItems, relinkedDrops } = stampMediaItems(records, putMediaItems, tombstones, now);
-  const dropChange = { put: stampedDrops, remove: changeSet.drops?.remove };
-  if (relinkedDrops.length > 0) {
-    const changedDrops = indexById(listChangedItems(dropChange));
-    findStoredItems(records, 'drops', relinkedDrops).forEach((drop) => {
-      if (!changedDrops.has(drop.id))
-        stampedDrops.push(stampExistence(drop, getLatestTime(drop), now));
-    });
-  }
-
+  const { projects, dropTypes, drops, idfs, mediaItems } = changeSet;
+  const tombstones = findStoredItems(records, 'tombstones', [
+    ...(drops?.put ?? []),
+    ...(idfs?.put ?? []),
+    ...(mediaItems?.put ?? []),
+  ]);
+  const storedIdfs = findStoredItems(records, 'idfs', idfs?.put ?? []);
+  const stampedMedia = stampMediaItems(records, changeSet, tombstones, now);
   return {
     ...changeSet,
     projects: {
-      put: changeSet.projects?.put?.flatMap((project) =>
+      ...projects,
+      put: projects?.put?.flatMap((project) =>
         stampProject(findById(records.projects, project.id), project, now),
       ),
-      remove: changeSet.projects?.remove,
     },
-    drops: dropChange,
-    idfs: {
-      put: idfs.flatMap((idf) =>
-        stampItem(IDF_FIELDS, storedIdfs.get(idf.id), idf, tombstones.get(idf.id), now),
+    dropTypes: {
+      ...dropTypes,
+      put: dropTypes?.put?.flatMap((dropType) =>
+        stampDropType(findById(records.dropTypes, dropType.id), dropType, now),
       ),
-      remove: changeSet.idfs?.remove,
     },
-    mediaItems: { put: mediaItems, remove: changeSet.mediaItems?.remove },
+    drops: {
+      ...drops,
+      put: stampDrops(records, changeSet, tombstones, stampedMedia.linkChanges, now),
+    },
+    idfs: {
+      ...idfs,
+      put: idfs?.put?.flatMap((idf) =>
+        stampIdf(storedIdfs.get(idf.id), idf, tombstones.get(idf.id), now),
+      ),
+    },
+    mediaItems: { ...mediaItems, put: stampedMedia.mediaItems },
     tombstones: { put: buildTombstones(changeSet, now), remove: [...tombstones.values()] },
   };
 }

@@ -1,0 +1,30 @@
+import type { CollectionChange } from '../records/changeSet';
+import { indexById } from '../records/records';
+
+function isContainer(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares JSON values. It ignores the order of keys, and keys whose value is undefined. */
+export function isEqualJson(left: unknown, right: unknown): boolean {
+  if (!isContainer(left) || !isContainer(right)) return left === right;
+  for (const key in left) {
+    if (left[key] !== right[key] && !isEqualJson(left[key], right[key])) return false;
+  }
+  for (const key in right) if (left[key] === undefined && right[key] !== undefined) return false;
+  return true;
+}
+
+/** The smallest change that turns `previousItems` into `nextItems`. */
+export function diffRecords<Item extends { id: string }>(
+  previousItems: readonly Item[],
+  nextItems: readonly Item[],
+): Required<CollectionChange<Item>> {
+  const remainingItems = indexById(previousItems);
+  const put = nextItems.filter((item) => {
+    const previousItem = remainingItems.get(item.id);
+    remainingItems.delete(item.id);
+    return !isEqualJson(previousItem, item);
+  });
+  return { put, remove: [...remainingItems.values()] };
+}

@@ -1,0 +1,45 @@
+import type { Drop, Timestamp } from '../models/entities';
+import { MAX_NOTES_LENGTH } from '../models/limits';
+import { indexById } from '../records/records';
+import { stampFields } from '../records/stampFields';
+
+/** A note on this phone whose text the file's newer note does not contain. */
+export interface ReplacedNote {
+  /** The merged drop, with the file's note. */
+  drop: Drop;
+  phoneNotes: string;
+  /** The note that keeps this phone's text too. Null when it would be too long. */
+  keptNotes: string | null;
+}
+
+function combineNotes(phoneNotes: string, fileNotes: string): string | null {
+  if (phoneNotes.includes(fileNotes)) return phoneNotes;
+  const phoneLines = new Set(phoneNotes.split('\n'));
+  const newLines = fileNotes.split('\n').filter((line) => line === '' || !phoneLines.has(line));
+  const notes = [phoneNotes, ...newLines].join('\n').trim();
+  return notes.length <= MAX_NOTES_LENGTH ? notes : null;
+}
+
+export function findReplacedNote(phoneDrop: Drop, drop: Drop): ReplacedNote | null {
+  const phoneNotes = phoneDrop.notes;
+  if (drop.notes.includes(phoneNotes)) return null;
+  return { drop, phoneNotes, keptNotes: combineNotes(phoneNotes, drop.notes) };
+}
+
+/**
+ * Keeps this phone's text in the drops that `keptNoteIds` names. That is an edit, dated after both
+ * notes, so it spreads to the other phones and the same file does not replace it again.
+ */
+export function keepNotes(
+  phoneDrops: readonly Drop[],
+  mergedDrops: readonly Drop[],
+  keptNoteIds: ReadonlySet<string>,
+  now: Timestamp,
+): Drop[] {
+  const keptDrops = indexById(phoneDrops.filter(({ id }) => keptNoteIds.has(id)));
+  return mergedDrops.map((drop) => {
+    const phoneDrop = keptDrops.get(drop.id);
+    const notes = phoneDrop && findReplacedNote(phoneDrop, drop)?.keptNotes;
+    return notes ? stampFields(drop, { ...drop, notes }, ['notes'], now) : drop;
+  });
+}
