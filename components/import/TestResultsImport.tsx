@@ -20,8 +20,8 @@ const INTRODUCTION: ImportIntroduction = {
     'Use the certifier’s CSV or XLSX summary. Drops that pass become Tested, and failures are flagged.',
   exampleRows: [
     ['Cable ID', 'Summary', 'Date'],
-    ['214A', 'PASS', 'Jan 12'],
-    ['214B', 'FAIL', 'Jan 12'],
+    ['214A', 'PASS', '1/25/27'],
+    ['214B', 'FAIL', '1/25/27'],
   ],
 };
 

@@ -139,7 +139,7 @@ export function TestResultsPreview({ results, ...stepProps }: TestResultsPreview
         `Update ${formatCount(passedDrops.length + failedDrops.length, 'drop')}`
       }
       describeOpenQuestion={(plan) =>
-        needsScope(plan) ? 'Some of these IDs are in several IDFs. Choose one.' : null
+        needsScope(plan) ? 'Several IDFs have these IDs. Choose one.' : null
       }
     >
       {(plan) => (

@@ -110,6 +110,12 @@ function CopyPreview({ dropSheets, ...stepProps }: WorkbookPreviewProps) {
           <Notice tone="primary">
             This workbook is from another project. Its drops are copied with their stages and notes.
           </Notice>
+          {plan.duplicateCount > 0 && (
+            <Notice tone="attention" icon="content-duplicate">
+              {formatCount(plan.duplicateCount, 'new drop')} will show the Duplicate badge: the same
+              cable ID, IDF and type occur twice.
+            </Notice>
+          )}
           <SheetChoices
             sheets={dropSheets.map((sheet) => ({
               name: sheet.name,

@@ -1,3 +1,4 @@
+import { findDuplicateDropIds } from '../../drops/duplicates';
 import type { EditContext } from '../../models/factories';
 import { assertDropLimit } from '../../records/commitRules';
 import { groupBy, type Records } from '../../records/records';
@@ -10,6 +11,8 @@ export interface WorkbookCopyPlan extends ImportPlan {
   newRecords: NewRecords;
   /** The rows that the project already has: the same cables, IDF and type. */
   matchedDropCount: number;
+  /** The new drops that will show the duplicate badge. */
+  duplicateCount: number;
 }
 
 /** Copies another project's drops exactly, conflicting ones too. A second copy adds nothing. */
@@ -30,11 +33,16 @@ export function planWorkbookCopy(
     if (!unclaimedDrops.get(key)?.pop()) builder.addDrop(edited);
   }
   assertDropLimit(namedDrops.length, builder.newDrops.length);
+  const duplicateIds = findDuplicateDropIds([
+    ...namedDrops.map(({ drop }) => drop),
+    ...builder.newDrops,
+  ]);
   return {
     changeSet: builder.buildChangeSet([]),
     undoMessage: buildUndoMessage(builder.newDrops.length, 0),
     warnings: dropSheets.flatMap((sheet) => sheet.warnings),
     newRecords: builder.describeNewRecords(),
+    duplicateCount: builder.newDrops.filter(({ id }) => duplicateIds.has(id)).length,
     matchedDropCount: rows.length - builder.newDrops.length,
   };
 }

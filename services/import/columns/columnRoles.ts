@@ -106,5 +106,8 @@ const ANY_HEADER_PATTERN = new RegExp(
 );
 
 export function countHeaderNames(cells: readonly Cell[]): number {
-  return cells.filter((cell) => ANY_HEADER_PATTERN.test(getHeaderKey(cell))).length;
+  // No name has two digits in a row, which rules out most values before the slower pattern.
+  const isName = (text: string) =>
+    text.length > 1 && !/^[^(]*\d\d/.test(text) && ANY_HEADER_PATTERN.test(getHeaderKey(text));
+  return cells.map(getCellText).filter(isName).length;
 }

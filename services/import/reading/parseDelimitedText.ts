@@ -6,7 +6,7 @@ import { isFilled, type Sheet, type SheetRow } from '../sheet';
 
 /** A tie goes to the earlier one. Tab is first, so a single column keeps the commas in its cells. */
 const DELIMITERS = ['\t', ';', ',', '|'];
-const SAMPLE_LENGTH = 8192;
+const SAMPLE_LENGTH = 4096;
 const SAMPLE_ROW_COUNT = 30;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 /** `="001"` and `'001` are how programs stop a spreadsheet from converting or running a cell. */
@@ -22,7 +22,10 @@ function parseRows(text: string, delimiter: string, preview = 0) {
  */
 function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
-  const candidates = DELIMITERS.map((delimiter) => {
+  const delimiters = DELIMITERS.filter(
+    (delimiter) => delimiter === '\t' || sample.includes(delimiter),
+  );
+  const candidates = delimiters.map((delimiter) => {
     const rows = parseRows(sample, delimiter, SAMPLE_ROW_COUNT).data;
     const nameCounts = rows.map(countHeaderNames);
     const nameCount = Math.max(0, ...nameCounts);
@@ -64,8 +67,10 @@ export function parseDelimitedText(rawText: string): Sheet {
   }
 
   const rows: SheetRow[] = [];
+  const hasEscapes = text.includes("'") || text.includes('="');
   data.forEach((cells, index) => {
-    if (cells.some(isFilled)) rows.push({ rowNumber: index + 1, cells: cells.map(unescapeCell) });
+    if (!cells.some(isFilled)) return;
+    rows.push({ rowNumber: index + 1, cells: hasEscapes ? cells.map(unescapeCell) : cells });
   });
   return { name: null, isHidden: false, rows };
 }

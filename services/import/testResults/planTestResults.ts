@@ -51,7 +51,13 @@ function getTestedAt(tests: readonly (CableTest | undefined)[], now: Timestamp):
   return new Date(Math.min(Math.max(...starts), Date.parse(now))).toISOString();
 }
 
-function applyFailures(drop: Drop, cableIds: string[], now: Timestamp, outcomes: DropOutcomes) {
+function applyFailures(
+  namedDrop: NamedDrop,
+  cableIds: string[],
+  now: Timestamp,
+  outcomes: DropOutcomes,
+) {
+  const { drop } = namedDrop;
   const existingLines = drop.notes.split('\n');
   const newLines = cableIds
     .map((cableId) => `Failed test: ${cableId}`)
@@ -61,10 +67,11 @@ function applyFailures(drop: Drop, cableIds: string[], now: Timestamp, outcomes:
   const notes = fits ? fullNotes : drop.notes;
   if (!drop.tested && drop.attention && notes === drop.notes) return null;
 
-  const sentences = [`${formatList(cableIds)} failed.`];
-  if (drop.tested) sentences.push('Tested will be cleared.');
-  if (!fits) sentences.push('Its notes are full, so no note is added.');
-  outcomes.failedDrops.push(describeDrop(drop, sentences.join(' ')));
+  const lines = [formatNames(namedDrop)];
+  if (drop.size > 1) lines.push(`${formatList(cableIds)} failed`);
+  if (drop.tested) lines.push('Tested will be cleared');
+  if (!fits) lines.push('Its notes are full, so no note is added');
+  outcomes.failedDrops.push(describeDrop(drop, lines.join('\n')));
   return applyDropValues(drop, { tested: false, attention: true, notes }, now);
 }
 
@@ -92,7 +99,7 @@ function applyTests(
     return test;
   });
 
-  if (failedIds.length > 0) return applyFailures(drop, failedIds, now, outcomes);
+  if (failedIds.length > 0) return applyFailures(namedDrop, failedIds, now, outcomes);
   if (untestedIds.length > 0) {
     outcomes.partlyTestedDrops.push(describeDrop(drop, `No result for ${formatList(untestedIds)}`));
   }

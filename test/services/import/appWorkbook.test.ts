@@ -207,6 +207,16 @@ describe('a workbook of another project', () => {
     expect((await copyInto(records, bytes)).drops).toHaveLength(2);
   });
 
+  it('counts the new drops that conflict with the project’s', async () => {
+    const bytes = await exportProject(
+      buildTestRecords({ drops: [buildTestDrop({ cableIds: ['C-001', 'C-002'] })] }),
+    );
+
+    const { plan } = await copyInto(buildTestRecords({ drops: buildTestDrops(1) }), bytes);
+
+    expect(plan.duplicateCount).toBe(1);
+  });
+
   it('fits the size limits with 5,000 drops', async () => {
     const bytes = await exportProject(generateRecords([5000], now));
 
