@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 
 import { UserError } from '../../models/errors';
+import { MAX_DROPS_PER_PROJECT } from '../../models/limits';
+import { formatNumber } from '../../text/format';
 import { countHeaderNames } from '../columns/columnRoles';
 import { isFilled, type Sheet, type SheetRow } from '../sheet';
 
@@ -8,11 +10,13 @@ import { isFilled, type Sheet, type SheetRow } from '../sheet';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 4096;
 const SAMPLE_ROW_COUNT = 30;
+/** Four cables for each drop, and blank rows between them. Parsing stops here. */
+const MAX_ROW_COUNT = MAX_DROPS_PER_PROJECT * 8;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 /** `="001"` and `'001` are how programs stop a spreadsheet from converting or running a cell. */
 const TEXT_ESCAPE = /^="(.*)"$|^'([-=+@\d].*)$/;
 
-function parseRows(text: string, delimiter: string, preview = 0) {
+function parseRows(text: string, delimiter: string, preview: number) {
   return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
 }
 
@@ -47,6 +51,14 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(spacedCell, '$1');
 }
 
+/** A spreadsheet can write a million empty rows after the table. */
+function removeTrailingBlankRows(text: string, delimiter: string): string {
+  let endIndex = text.length - 1;
+  while (text[endIndex] === '\n' || text[endIndex] === delimiter) endIndex--;
+  const lineEndIndex = text.indexOf('\n', endIndex);
+  return lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
+}
+
 function unescapeCell(cell: string): string {
   return cell[0] === '=' || cell[0] === "'" ? cell.replace(TEXT_ESCAPE, '$1$2') : cell;
 }
@@ -56,7 +68,13 @@ export function parseDelimitedText(rawText: string): Sheet {
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(fullText) ?? [];
   const text = fullText.slice(separatorLine.length);
   const delimiter = declaredDelimiter ?? detectDelimiter(text);
-  const { data, errors } = parseRows(removeSpacesBeforeQuotes(text, delimiter), delimiter);
+  const tableText = removeSpacesBeforeQuotes(removeTrailingBlankRows(text, delimiter), delimiter);
+  const { data, errors } = parseRows(tableText, delimiter, MAX_ROW_COUNT + 1);
+  if (data.length > MAX_ROW_COUNT) {
+    throw new UserError(
+      `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows, and a project holds at most ${formatNumber(MAX_DROPS_PER_PROJECT)} drops. Split it over several projects.`,
+    );
+  }
 
   // After a stray quotation mark, the following rows would be read as the text of one cell.
   const [quoteError] = errors;

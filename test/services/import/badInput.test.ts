@@ -40,6 +40,7 @@ describe('a file that cannot be imported', () => {
       'not an XLSX workbook',
     ],
     ['half a workbook', readImportFixture('title-block.xlsx').slice(0, 4000), 'may be damaged'],
+    ['a million rows', Buffer.alloc(3_000_000, 'A1\n'), 'at most 20,000 drops'],
     ['over 10 MB', Buffer.alloc(10 * 1024 * 1024 + 1, 'A'), 'over 10 MB'],
     [
       'over 8 MB unpacked',
@@ -64,6 +65,12 @@ describe('the drop limit', () => {
 
   it('accepts 20,000 drops', async () => {
     expect((await importWithDefaults(buildSheet(20_000))).drops).toHaveLength(20_000);
+  });
+
+  it('does not count empty rows after the table', async () => {
+    const bytes = encodeLines('Jack,Room', 'A1,101', ',\n'.repeat(1_000_000));
+
+    expect((await importWithDefaults(bytes)).drops).toHaveLength(1);
   });
 
   it('refuses 20,001 drops', async () => {
