@@ -7,8 +7,9 @@ import {
   getDefaultChoices,
   hasNewGlobalRecords,
   listChosenIds,
+  type RestoreChoices,
 } from '../../services/backup/restoreChoices';
-import { indexById } from '../../services/records/records';
+import { indexById, type Records } from '../../services/records/records';
 import { formatCount } from '../../services/text/format';
 import { AppButton } from '../ui/AppButton';
 import { Notice } from '../ui/Notice';
@@ -23,11 +24,28 @@ import { useTask } from './useTask';
 interface RestorePreviewScreenProps {
   archive: Archive;
   onCancel: () => void;
-  onRestored?: () => void;
+  /** The projects that are set to Merge are left to the caller. */
+  onDone?: (mergedProjectIds: string[]) => void;
+}
+
+/** What the restore adds, to complete "Restore …". Null when it has nothing to add. */
+function describeRestore(records: Records, archive: Archive, choices: RestoreChoices) {
+  const addedCount = listChosenIds(choices, 'add').length;
+  if (addedCount > 0) return formatCount(addedCount, 'project');
+  const hasMerges = listChosenIds(choices, 'merge').length > 0;
+  return !hasMerges && hasNewGlobalRecords(records, archive) ? 'types, templates and groups' : null;
+}
+
+function getButtonLabel(restoredSubject: string | null, mergedCount: number): string {
+  if (mergedCount === 0) {
+    return restoredSubject ? `Restore ${restoredSubject}` : 'Nothing chosen to restore';
+  }
+  if (restoredSubject) return `Restore ${restoredSubject}, then merge`;
+  return mergedCount === 1 ? 'Preview the merge' : 'Preview the merges';
 }
 
 /** It does not navigate, so that the recovery screen can show it outside the navigator. */
-export function RestorePreviewScreen({ archive, onCancel, onRestored }: RestorePreviewScreenProps) {
+export function RestorePreviewScreen({ archive, onCancel, onDone }: RestorePreviewScreenProps) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const task = useTask();
@@ -36,15 +54,16 @@ export function RestorePreviewScreen({ archive, onCancel, onRestored }: RestoreP
   const [choices, setChoices] = useState(() => getDefaultChoices(records, archive));
   const phoneProjects = indexById(records.projects);
   const addedIds = listChosenIds(choices, 'add');
-  const hasChanges = addedIds.length > 0 || hasNewGlobalRecords(records, archive);
-  const subject =
-    addedIds.length > 0 ? formatCount(addedIds.length, 'project') : 'types, templates and groups';
+  const mergedIds = listChosenIds(choices, 'merge');
+  const restoredSubject = describeRestore(records, archive, choices);
 
   const startRestore = () =>
     task.runTask(async (observer) => {
-      await dispatch(restoreArchive(archive, new Set(addedIds), observer));
-      onRestored?.();
-      showToast(`Restored ${subject}`);
+      if (restoredSubject) {
+        await dispatch(restoreArchive(archive, new Set(addedIds), observer));
+        showToast(`Restored ${restoredSubject}`);
+      }
+      onDone?.(mergedIds);
     });
 
   return (
@@ -53,15 +72,15 @@ export function RestorePreviewScreen({ archive, onCancel, onRestored }: RestoreP
         <ScreenHeader
           navigation="close"
           title={archive.source === 'snapshot' ? 'Restore a snapshot' : 'Restore from a file'}
-          subtitle={loadStatus === 'ready' ? 'Nothing on this phone is overwritten' : undefined}
+          subtitle="Nothing changes until you confirm"
           onNavigate={onCancel}
         />
       }
       footer={
         <TaskFooter task={task} progressLabel="Restoring…">
           <AppButton
-            label={hasChanges ? `Restore ${subject}` : 'Nothing chosen to restore'}
-            disabled={!hasChanges}
+            label={getButtonLabel(restoredSubject, mergedIds.length)}
+            disabled={!restoredSubject && mergedIds.length === 0}
             onPress={startRestore}
           />
         </TaskFooter>

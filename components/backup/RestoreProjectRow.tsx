@@ -11,9 +11,13 @@ import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SPACING } from '../ui/theme';
 
-const OPTIONS: { value: RestoreChoice; label: string }[] = [
+const SNAPSHOT_OPTIONS: { value: RestoreChoice; label: string }[] = [
   { value: 'add', label: 'Add as a copy' },
   { value: 'skip', label: 'Skip' },
+];
+const FILE_OPTIONS: typeof SNAPSHOT_OPTIONS = [
+  { value: 'merge', label: 'Merge' },
+  ...SNAPSHOT_OPTIONS,
 ];
 
 interface RestoreProjectRowProps {
@@ -65,7 +69,7 @@ export function ExistingProjectRow({
       <View style={styles.control}>
         <SegmentedControl
           label={project.name}
-          options={OPTIONS}
+          options={archive.source === 'file' ? FILE_OPTIONS : SNAPSHOT_OPTIONS}
           value={choice}
           onChange={onChange}
           disabled={disabled}

@@ -4,21 +4,13 @@ import { AppButton } from '../ui/AppButton';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { RestorePreviewScreen } from './RestorePreviewScreen';
+import { RestoreFileFlow } from './RestoreFileFlow';
 import { TaskFooter } from './TaskFooter';
 import { useArchiveSource } from './useArchiveSource';
 
 export function RestoreScreen() {
   const { archive, task, pickArchive, closeArchive } = useArchiveSource();
-  if (archive) {
-    return (
-      <RestorePreviewScreen
-        archive={archive}
-        onCancel={closeArchive}
-        onRestored={() => router.dismissTo('/')}
-      />
-    );
-  }
+  if (archive) return <RestoreFileFlow archive={archive} onCancel={closeArchive} />;
   return (
     <Screen
       header={<ScreenHeader title="Restore" />}

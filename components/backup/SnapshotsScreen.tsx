@@ -22,7 +22,7 @@ export function SnapshotsScreen() {
       <RestorePreviewScreen
         archive={archive}
         onCancel={closeArchive}
-        onRestored={() => router.dismissTo('/')}
+        onDone={() => router.dismissTo('/')}
       />
     );
   }

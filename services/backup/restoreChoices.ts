@@ -5,21 +5,22 @@ import type { Archive } from './archive';
 import { planRestore } from './planRestore';
 
 /** `add` makes a copy of a project that the phone already has. */
-export type RestoreChoice = 'add' | 'skip';
+export type RestoreChoice = 'merge' | 'add' | 'skip';
 
 /** By project ID, for every project of an archive. */
 export type RestoreChoices = Readonly<Record<string, RestoreChoice>>;
 
 /**
- * A project that the phone lacks is added. One that it has is copied from a snapshot, unless the
- * snapshot also has a deleted project, which is then what the user came for.
+ * A project that the phone lacks is added. One that it has is merged from a file, and copied from a
+ * snapshot, unless the snapshot also has a deleted project, which is then what the user came for.
  */
 export function getDefaultChoices(records: Records, archive: Archive): RestoreChoices {
   const isNew = (project: Project) => !findById(records.projects, project.id);
   const { projects } = archive.records;
-  const isCopyDefault = archive.source === 'snapshot' && !projects.some(isNew);
+  const snapshotChoice = projects.some(isNew) ? 'skip' : 'add';
+  const existingChoice = archive.source === 'file' ? 'merge' : snapshotChoice;
   return Object.fromEntries(
-    projects.map((project) => [project.id, isNew(project) || isCopyDefault ? 'add' : 'skip']),
+    projects.map((project) => [project.id, isNew(project) ? 'add' : existingChoice]),
   );
 }
 

@@ -6,8 +6,8 @@ import type { FakeServices } from '../../fakes/createFakeServices';
 import { pressButtons, pressControl } from '../../support/actions';
 import { createBackupBytes, LINKED_RECORDS } from '../../support/archives';
 import { renderLinkedApp } from '../../support/renderLinkedApp';
-import { buildTestProject, buildTestRecords } from '../../support/builders';
-import { renderApp } from '../../support/renderApp';
+import { buildTestDrop, buildTestProject, buildTestRecords } from '../../support/builders';
+import { advanceTimers, renderApp } from '../../support/renderApp';
 
 async function chooseFile({ documentPicker }: FakeServices, content?: Uint8Array | string) {
   documentPicker.queueFile({ name: 'backup.zip', content: content ?? (await createBackupBytes()) });
@@ -67,6 +67,36 @@ test('nothing can be restored when the only project is skipped', async () => {
   await pressControl('radio', 'Skip');
 
   expect(screen.getByRole('button', { name: 'Nothing chosen to restore' })).toBeDisabled();
+});
+
+test('a project that is on the phone is merged by default', async () => {
+  const { services } = await renderLinkedApp('/restore');
+  await chooseFile(services);
+  expect(screen.getByRole('radio', { name: 'Merge' })).toBeChecked();
+
+  await pressButtons('Preview the merge');
+  await advanceTimers(100);
+
+  expect(screen.getByText('Nothing new in this file')).toBeOnTheScreen();
+});
+
+test('new projects are added, and then only the changed ones get a merge preview', async () => {
+  const projects = ['Depot', 'Harbor', 'Library'].map((name) =>
+    buildTestProject({ id: name, name }),
+  );
+  const drops = [buildTestDrop({ projectId: 'Harbor' })];
+  const { services, readStoredRecords } = await renderApp({
+    records: buildTestRecords({ projects: projects.slice(0, 2) }),
+    initialUrl: '/restore',
+  });
+  await chooseFile(services, await createBackupBytes(buildTestRecords({ projects, drops })));
+
+  await pressButtons('Restore 1 project, then merge');
+  await advanceTimers(100);
+  await pressButtons(/^Merge/, 'Done');
+
+  expect(screen).toHavePathname('/');
+  expect(await readStoredRecords()).toMatchObject({ projects, contents: { Harbor: { drops } } });
 });
 
 test('a foreign file gets a message and leaves no copy behind', async () => {
