@@ -8,6 +8,9 @@ import { AppText } from '../ui/AppText';
 import { SummaryCard } from '../ui/Card';
 import { createThemedStyles, SPACING } from '../ui/theme';
 
+/** Longer IDs get a line each, where they would otherwise break at their dashes. */
+const MAX_INLINE_ID_LENGTH = 12;
+
 function describeGroups(groups: readonly string[][]): string {
   const size = groups[0]?.length ?? 1;
   const cableCount = groups.reduce((count, cableIds) => count + cableIds.length, 0);
@@ -15,15 +18,20 @@ function describeGroups(groups: readonly string[][]): string {
   return `${noun} · ${formatCount(cableCount, 'cable')}`;
 }
 
-function DropLine({ label, cableIds }: { label: string; cableIds?: readonly string[] }) {
+function DropLine({ label, cableIds = ['–'] }: { label: string; cableIds?: readonly string[] }) {
   const styles = useStyles();
+  const hasLongIds = cableIds.some((cableId) => cableId.length > MAX_INLINE_ID_LENGTH);
   return (
     <View accessible style={styles.line}>
       <AppText variant="secondary" color="onSummarySurfaceVariant" style={styles.lineLabel}>
         {label}
       </AppText>
-      <AppText variant="cableId" color="onSummarySurface" style={styles.cableIds}>
-        {cableIds ? formatCableIds(cableIds) : '–'}
+      <AppText
+        variant={hasLongIds ? 'smallCableId' : 'cableId'}
+        color="onSummarySurface"
+        style={styles.cableIds}
+      >
+        {hasLongIds ? cableIds.join('\n') : formatCableIds(cableIds)}
       </AppText>
     </View>
   );
@@ -39,7 +47,7 @@ export function BatchSummary({ batch }: { batch: BulkBatch | null }) {
         <AppText variant="largeNumber" color="onSummarySurface">
           {formatNumber(groups.length)}
         </AppText>{' '}
-        {batch ? describeGroups(groups) : 'drops · set From and To'}
+        {batch ? describeGroups(groups) : 'drops to create'}
       </AppText>
       <View style={styles.rule} />
       <DropLine label="First" cableIds={groups[0]} />

@@ -100,7 +100,7 @@ export function BulkCreateScreen({ template }: { template?: Template }) {
       <BatchSummary batch={batch} />
       {batch && <ShortDropNotice batch={batch} size={input.size} />}
       {conflicts.length > 0 && <ConflictCard conflicts={conflicts} idfId={input.idfId} />}
-      <SectionHeader title="Already done" />
+      <SectionHeader title="Stages already done" />
       <Card style={styles.stages}>
         <StageButtons
           values={stageFlags}

@@ -1,5 +1,4 @@
 import type { BulkBatch } from '../../services/bulk/bulkBatch';
-import { formatCount } from '../../services/text/format';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
@@ -12,7 +11,7 @@ export function ShortDropNotice({ batch, size }: { batch: BulkBatch; size: numbe
       <AppText variant="secondaryStrong" color="attention">
         The last drop is short.
       </AppText>{' '}
-      {`It gets ${formatCount(lastSize, 'cable')} instead of ${size}.`}
+      {`It has ${lastSize} of ${size} cables.`}
     </Notice>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
-import { selectGalleryItems } from '../../contexts/store/mediaSelectors';
+import { selectGalleryItems, selectLinkedPhotos } from '../../contexts/store/mediaSelectors';
 import { setMediaLink } from '../../contexts/store/mediaThunks';
 import type { MediaItem } from '../../services/models/entities';
 import { PhotoPickerSheet } from '../gallery/PhotoPickerSheet';
@@ -24,14 +24,16 @@ interface PhotoSectionProps {
 export function PhotoSection({ form, mediaImport }: PhotoSectionProps) {
   const dispatch = useAppDispatch();
   const { id: projectId } = useProject();
-  const mediaItems = useAppSelector((state) => selectGalleryItems(state, projectId, null));
+  const dropId = form.storedDrop?.id;
+  const items = useAppSelector((state) =>
+    dropId
+      ? selectLinkedPhotos(state, projectId, dropId)
+      : selectGalleryItems(state, projectId, null),
+  );
   const [isPicking, setIsPicking] = useState(false);
   const buttonStyle = useFieldStyle()(HALF_ROW_CHARACTER_COUNT);
 
-  const dropId = form.storedDrop?.id;
-  const linkedItems = mediaItems.filter((item) =>
-    dropId ? item.dropIds.includes(dropId) : form.draft.mediaIds.includes(item.id),
-  );
+  const linkedItems = dropId ? items : items.filter(({ id }) => form.draft.mediaIds.includes(id));
   const linkedIds = linkedItems.map((item) => item.id);
   const importRequest = dropId
     ? { dropIds: [dropId] }

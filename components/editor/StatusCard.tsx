@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { addAttentionReason } from '../../services/drops/attentionReasons';
 import { isComplete } from '../../services/drops/completion';
+import { toggleAttentionReason } from '../../services/editor/toggleAttentionReason';
 import { AttentionReasonChips } from '../drops/AttentionReasonChips';
 import { StageButtons } from '../drops/StageButtons';
 import { Card } from '../ui/Card';
@@ -41,7 +41,7 @@ export function StatusCard({ form }: { form: DropForm }) {
         <View style={styles.reasons}>
           <AttentionReasonChips
             notes={values.notes}
-            onSelect={(reason) => setValues({ notes: addAttentionReason(values.notes, reason) })}
+            onSelect={(reason) => setValues({ notes: toggleAttentionReason(values.notes, reason) })}
           />
         </View>
       )}

@@ -25,6 +25,15 @@ describe('a new drop', () => {
     expect(screen.getByRole('button', { name: 'C-010' })).toBeOnTheScreen();
   });
 
+  test('leaves no form and no second tab bar in the history', async () => {
+    await renderProject('/drops', { drops: [drop] });
+    await pressButtons('Add', 'Single drop', 'Save');
+    expect(screen.queryByText('New drop', { includeHiddenElements: true })).toBeNull();
+    expect(screen.getAllByRole('tab', { name: 'Drops', includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+
   test('shows a blank cable ID as an error on its field', async () => {
     await renderProject('/drop/new');
     await pressButtons('Save');
@@ -125,7 +134,13 @@ describe('a saved drop', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Above the door\nToo short');
   });
 
-  test('drops the IDs that a smaller size hid on Save', async () => {
+  test('removes an attention reason, and no other note, on a second tap', async () => {
+    await openEditor([{ ...drop, attention: true, notes: 'Too short\nToo short by 3 ft' }]);
+    await pressButtons('Too short');
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Too short by 3 ft');
+  });
+
+  test('removes the IDs that a smaller size hid on Save', async () => {
     const { readDrops } = await openEditor([buildTestDrop({ id: 'drop1', cableIds: ['A', 'B'] })]);
     await pressControl('radio', 'Single');
     await pressButtons('Save');

@@ -19,7 +19,7 @@ test('a job goes from an empty install to 33.3% and survives a reload', async ({
   await getButton(page, 'Create IDF').tap();
 
   await page.getByRole('tab', { name: 'Drops' }).tap();
-  await getButton(page, /^Add( drops)?$/).tap();
+  await getButton(page, 'Add drops').tap();
   await getButton(page, 'Bulk create').tap();
   await getField(page, 'Prefix').fill('C-');
   await getField(page, 'To').fill('12');

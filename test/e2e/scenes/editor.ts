@@ -55,7 +55,17 @@ export const scenes: Scene[] = [
       await page.getByText('Could not save').waitFor();
     },
   },
-  buildOverlayScene('type-picker', '/projects/emptyProject/drop/new?data=extreme', 'Type: No type'),
+  {
+    name: 'type-suggestions',
+    url: '/new-project?data=empty',
+    prepare: async (page) => {
+      await page.getByLabel('Project name').fill('Riverside Clinic');
+      await tapButtons(page, 'Create project');
+      await page.getByRole('tab', { name: 'Drops' }).tap();
+      await tapButtons(page, 'Add drops', 'Single drop', 'Type: No type');
+      await page.getByText('Common types').waitFor();
+    },
+  },
   buildOverlayScene('idf-picker', `${DROP_URL}/northgate2A015?data=sample`, 'IDF: IDF-2'),
   buildOverlayScene('delete', `${DROP_URL}/northgate2A015?data=sample`, 'Delete drop'),
   buildOverlayScene('link-photo', `${DROP_URL}/northgate2A015?data=sample`, 'Link photo'),
