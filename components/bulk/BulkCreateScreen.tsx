@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { useProject } from '../../contexts/ProjectContext';
 import type { BulkBatch } from '../../services/bulk/bulkBatch';
 import type { Numbering } from '../../services/bulk/bulkRange';
@@ -10,14 +8,12 @@ import { StageButtons } from '../drops/StageButtons';
 import { TypeAndIdfFields } from '../editor/TypeAndIdfFields';
 import { ArchivedBanner } from '../projects/ArchivedBanner';
 import { AppButton } from '../ui/AppButton';
-import { Card } from '../ui/Card';
 import { navigateBack } from '../ui/navigation';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { SPACING } from '../ui/theme';
 import { BatchSummary } from './BatchSummary';
 import { ConflictCard } from './ConflictCard';
 import { RangeFields } from './RangeFields';
@@ -101,18 +97,14 @@ export function BulkCreateScreen({ template }: { template?: Template }) {
       {batch && <ShortDropNotice batch={batch} size={input.size} />}
       {conflicts.length > 0 && <ConflictCard conflicts={conflicts} idfId={input.idfId} />}
       <SectionHeader title="Stages already done" />
-      <Card style={styles.stages}>
-        <StageButtons
-          values={stageFlags}
-          disabled={isReadOnly}
-          onToggle={(stage) =>
-            changeInput({ stageFlags: { ...stageFlags, [stage]: !stageFlags[stage] } })
-          }
-        />
-      </Card>
+      <StageButtons
+        values={stageFlags}
+        disabled={isReadOnly}
+        onToggle={(stage) =>
+          changeInput({ stageFlags: { ...stageFlags, [stage]: !stageFlags[stage] } })
+        }
+      />
       {form.discardDialog}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stages: { padding: SPACING.md } });

@@ -83,6 +83,6 @@ function NewDropForm({ subtitle, preset, onAddNext }: NewDropFormProps) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  addNextButton: { flex: 5 },
-  saveButton: { flex: 3 },
+  addNextButton: { flex: 2 },
+  saveButton: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isComplete } from '../../services/drops/completion';
 import { toggleAttentionReason } from '../../services/editor/toggleAttentionReason';
@@ -10,42 +10,54 @@ import { SPACING } from '../ui/theme';
 import { StageDates } from './StageDates';
 import type { DropForm } from './useDropForm';
 
+/** On a narrower screen the stage labels do not fit inside the card, and go above it. */
+const MIN_INSET_STAGES_WIDTH = 350;
+
 export function StatusCard({ form }: { form: DropForm }) {
   const { values, setValues, storedDrop, isReadOnly } = form;
+  const isNarrow = useWindowDimensions().width < MIN_INSET_STAGES_WIDTH;
+  const stages = (
+    <View style={!isNarrow && styles.stages}>
+      <StageButtons
+        values={values}
+        isComplete={isComplete(values)}
+        disabled={isReadOnly}
+        onToggle={(stage) => setValues({ [stage]: !values[stage] })}
+      />
+      {storedDrop && <StageDates drop={storedDrop} values={values} />}
+    </View>
+  );
   return (
-    <Card>
-      <View style={styles.stages}>
-        <StageButtons
-          values={values}
-          isComplete={isComplete(values)}
+    <>
+      {isNarrow && stages}
+      <Card>
+        {!isNarrow && stages}
+        <SwitchRow
+          icon="check-circle-outline"
+          title="Mark as complete"
+          value={values.completeOverride}
           disabled={isReadOnly}
-          onToggle={(stage) => setValues({ [stage]: !values[stage] })}
+          onChange={(completeOverride) => setValues({ completeOverride })}
         />
-        {storedDrop && <StageDates drop={storedDrop} values={values} />}
-      </View>
-      <SwitchRow
-        icon="check-circle-outline"
-        title="Mark as complete"
-        value={values.completeOverride}
-        disabled={isReadOnly}
-        onChange={(completeOverride) => setValues({ completeOverride })}
-      />
-      <SwitchRow
-        icon="flag-outline"
-        title="Needs attention"
-        value={values.attention}
-        disabled={isReadOnly}
-        onChange={(attention) => setValues({ attention })}
-      />
-      {values.attention && !isReadOnly && (
-        <View style={styles.reasons}>
-          <AttentionReasonChips
-            notes={values.notes}
-            onSelect={(reason) => setValues({ notes: toggleAttentionReason(values.notes, reason) })}
-          />
-        </View>
-      )}
-    </Card>
+        <SwitchRow
+          icon="flag-outline"
+          title="Needs attention"
+          value={values.attention}
+          disabled={isReadOnly}
+          onChange={(attention) => setValues({ attention })}
+        />
+        {values.attention && !isReadOnly && (
+          <View style={styles.reasons}>
+            <AttentionReasonChips
+              notes={values.notes}
+              onSelect={(reason) =>
+                setValues({ notes: toggleAttentionReason(values.notes, reason) })
+              }
+            />
+          </View>
+        )}
+      </Card>
+    </>
   );
 }
 
