@@ -6,6 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
 import { selectPinnedDrops } from '../../contexts/store/mediaSelectors';
 import { movePin, placeNextPin } from '../../contexts/store/pinThunks';
+import { selectDrops } from '../../contexts/store/selectors';
 import { createPinQueue, type PinQueue } from '../../services/media/pinQueue';
 import { findNearestPin, isOnImage } from '../../services/media/pins';
 import { centerOn, type Point, type Size } from '../../services/media/zoom';
@@ -44,6 +45,7 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const mediaImport = useMediaImport();
+  const drops = useAppSelector((state) => selectDrops(state, plan.projectId));
   const pinnedDrops = useAppSelector((state) => selectPinnedDrops(state, plan));
   const [mode, setMode] = useState<PlanMode>({ name: 'select', dropId: initialDropId });
   const selectedId = mode.name === 'place' ? undefined : mode.dropId;
@@ -55,7 +57,7 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
   if (mode.name === 'move' && !selectedDrop) setMode({ name: 'select' });
 
   const selectPin = useCallback((dropId?: string) => setMode({ name: 'select', dropId }), []);
-  const startPlacing = () => setMode({ name: 'place', queue: createPinQueue(pinnedDrops) });
+  const startPlacing = () => setMode({ name: 'place', queue: createPinQueue(drops, plan.id) });
   const stopPlacing = () => selectPin(selectedId);
 
   // Android's back button leaves the mode before it leaves the plan.

@@ -2,6 +2,7 @@ import { getCableSortKey } from '../drops/cableIds';
 import type { Drop, DropType } from '../models/entities';
 import { compareKeys } from '../text/naturalOrder';
 import { filterDrops, type PickerQuery } from './pickerQuery';
+import { listPinnedDrops } from './pins';
 
 type QueuePosition = Pick<Drop, 'id' | 'cableIds'>;
 
@@ -50,8 +51,10 @@ export function skipDrop(
   return { ...queue, start: peekPinQueue(otherDrops, dropTypes, queue).nextDrop };
 }
 
-/** A plan whose pins all belong to one IDF continues with that IDF. */
-export function createPinQueue(pinnedDrops: readonly Drop[]): PinQueue {
-  const idfIds = [...new Set(pinnedDrops.map((drop) => drop.idfId))];
-  return { query: { idfId: idfIds.length === 1 ? idfIds[0] : undefined, searchText: '' } };
+/** A plan whose pins all belong to one IDF continues with that IDF, if it has an unpinned drop. */
+export function createPinQueue(drops: readonly Drop[], mediaId: string): PinQueue {
+  const idfIds = new Set(listPinnedDrops(drops, mediaId).map((drop) => drop.idfId));
+  const nextDrop =
+    idfIds.size === 1 ? drops.find((drop) => !drop.pin && idfIds.has(drop.idfId)) : undefined;
+  return { query: { idfId: nextDrop?.idfId, searchText: '' } };
 }

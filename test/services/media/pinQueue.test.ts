@@ -46,9 +46,15 @@ test.each([
 });
 
 test('a plan whose pins share an IDF continues with that IDF', () => {
-  expect(createPinQueue(DROPS.slice(1, 3)).query.idfId).toBe('idf1');
+  expect(createPinQueue(DROPS, 'plan').query.idfId).toBe('idf1');
+});
+
+test('a plan whose IDF is fully pinned continues with all drops', () => {
+  const drops = DROPS.filter((drop) => drop.cableIds[0] !== 'C-2');
+  expect(createPinQueue(drops, 'plan').query.idfId).toBeUndefined();
 });
 
 test('a plan with pins of several IDFs continues with all drops', () => {
-  expect(createPinQueue(DROPS).query.idfId).toBeUndefined();
+  const drops = [...DROPS, buildTestDrop({ idfId: 'idf2', pin: { mediaId: 'plan', x: 1, y: 1 } })];
+  expect(createPinQueue(drops, 'plan').query.idfId).toBeUndefined();
 });
