@@ -1,5 +1,6 @@
 import type { Drop, Timestamp } from '../models/entities';
 import { MAX_NOTES_LENGTH } from '../models/limits';
+import { getTimeAfter } from '../records/fieldVersions';
 import { indexById } from '../records/records';
 import { stampFields } from '../records/stampFields';
 
@@ -40,6 +41,8 @@ export function keepNotes(
   return mergedDrops.map((drop) => {
     const phoneDrop = keptDrops.get(drop.id);
     const notes = phoneDrop && findReplacedNote(phoneDrop, drop)?.keptNotes;
-    return notes ? stampFields(drop, { ...drop, notes }, ['notes'], now) : drop;
+    if (!notes) return drop;
+    // A slow clock must not set `updatedAt` back, or the same file would set it forward again.
+    return stampFields(drop, { ...drop, notes }, ['notes'], getTimeAfter(drop.updatedAt, now));
   });
 }
