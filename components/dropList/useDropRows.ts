@@ -5,6 +5,10 @@ import { useProject } from '../../contexts/ProjectContext';
 import { selectDropQuery } from '../../contexts/store/dropListSettings';
 import { createDropRowsSelector } from '../../contexts/store/dropSelectors';
 import { useAppSelector } from '../../contexts/store/hooks';
+import type { Drop } from '../../services/models/entities';
+import { useLastDefined } from '../ui/useLastDefined';
+
+const NO_ROWS: readonly Drop[] = [];
 
 /**
  * The rows for the project's search, filters and sort. They keep their positions until one of
@@ -21,13 +25,19 @@ export function useDropRows() {
   const searchText = useDeferredValue(typedText);
   const query = useMemo(() => ({ searchText, filters, sort }), [searchText, filters, sort]);
   const [isEditorOpen, setIsEditorOpen] = useState(false);
-  const keepsRows = useIsFocused() || isEditorOpen;
+  const isFocused = useIsFocused();
+  const keepsRows = isFocused || isEditorOpen;
   useFocusEffect(useCallback(() => setIsEditorOpen(false), []));
 
   const selectRows = useMemo(
-    () => createDropRowsSelector(projectId, query, keepsRows),
+    () => (keepsRows ? createDropRowsSelector(projectId, query) : null),
     [projectId, query, keepsRows],
   );
+  // A list behind another screen is not sorted again after each change made there.
+  const rows = useLastDefined(
+    useAppSelector((state) => (isFocused ? selectRows?.(state) : undefined)),
+  );
+
   const openEditor = useCallback(
     (dropId: string) => {
       setIsEditorOpen(true);
@@ -35,5 +45,5 @@ export function useDropRows() {
     },
     [projectId],
   );
-  return { rows: useAppSelector(selectRows), query, openEditor };
+  return { rows: rows ?? NO_ROWS, query, openEditor };
 }

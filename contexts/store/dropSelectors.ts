@@ -1,11 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
-import {
-  createStableQuery,
-  queryDrops,
-  type DropQuery,
-  type DropSource,
-} from '../../services/drops/dropList';
+import { createStableQuery, type DropQuery, type DropSource } from '../../services/drops/dropList';
 import { getDuplicateIds } from '../../services/drops/duplicates';
 import type { Drop, MediaItem } from '../../services/models/entities';
 import { NO_IDF_LABEL, NO_TYPE_LABEL } from '../../services/models/labels';
@@ -24,11 +19,9 @@ export const selectDropSource = createSelector(
   (drops, idfs, dropTypes): DropSource => ({ drops, idfs, dropTypes }),
 );
 
-/** With `keepsRows`, a drop that the selector has returned keeps its position when it changes. */
-export function createDropRowsSelector(projectId: string, query: DropQuery, keepsRows: boolean) {
-  const getRows = lruMemoize(
-    keepsRows ? createStableQuery(query) : (source: DropSource) => queryDrops(source, query),
-  );
+/** A drop that the selector has returned keeps its position when it changes. */
+export function createDropRowsSelector(projectId: string, query: DropQuery) {
+  const getRows = lruMemoize(createStableQuery(query));
   return (state: RootState) => getRows(selectDropSource(state, projectId));
 }
 

@@ -1,8 +1,7 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import type { Drop } from '../models/entities';
 import { formatCount } from '../text/format';
 import { getNaturalSortKey, sortByKey } from '../text/naturalOrder';
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 const LAST_DIGIT_RUN = /\d+(?=\D*$)/;
 
@@ -31,7 +30,7 @@ export function describeDrops(drops: readonly Drop[]): string {
 }
 
 /** Cached on the array, which an edit of any other field of the drop keeps. */
-export const getCableSortKey = weakMapMemoize((cableIds: readonly string[]) =>
+export const getCableSortKey = memoizeByIdentity((cableIds: readonly string[]) =>
   cableIds.map(getNaturalSortKey).join('\u0000'),
 );
 

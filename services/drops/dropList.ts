@@ -1,12 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Drop, DropType, Idf } from '../models/entities';
-import { sortDrops, type DropSort } from './dropOrder';
+import { pickDrops, sortDrops, type DropSort } from './dropOrder';
 import { getDropStructure } from './dropStructure';
 import { getDuplicateIds } from './duplicates';
 import { createFilterPredicates, type DropFilters } from './filters';
 import { createSearchPredicate } from './search';
-import { collectIds } from './selection';
 
 export interface DropQuery {
   searchText: string;
@@ -36,16 +35,18 @@ export function queryDrops(source: DropSource, query: DropQuery): readonly Drop[
   return filterDrops(source, query, sortDrops(source.drops, query.sort, source.idfs));
 }
 
-/** The index in `drops` of each of `listedDrops` that still exists. */
-const findIndexes = weakMapMemoize((listedDrops: readonly Drop[], drops: readonly Drop[]) => {
+/** The indexes in `drops` of `listedDrops`, without the deleted ones, and of all other drops. */
+const partitionIndexes = weakMapMemoize((listedDrops: readonly Drop[], drops: readonly Drop[]) => {
   const indexesById = new Map<string, number>();
   drops.forEach((drop, index) => indexesById.set(drop.id, index));
-  return listedDrops.map(({ id }) => indexesById.get(id)).filter((index) => index !== undefined);
+  const listedIndexes: number[] = [];
+  for (const { id } of listedDrops) {
+    const index = indexesById.get(id);
+    if (index !== undefined) listedIndexes.push(index);
+    indexesById.delete(id);
+  }
+  return { listedIndexes, otherIndexes: [...indexesById.values()] };
 });
-
-function getCurrentVersions(listedDrops: readonly Drop[], drops: readonly Drop[]): Drop[] {
-  return findIndexes(listedDrops, getDropStructure(drops)).map((index) => drops[index]!);
-}
 
 /**
  * Returns `queryDrops` with a memory. A drop that it has listed keeps its position until it is
@@ -60,13 +61,13 @@ export function createStableQuery(query: DropQuery): (source: DropSource) => rea
       listedDrops = queryDrops(source, query);
       return listedDrops;
     }
-    const rows = getCurrentVersions(listedDrops, source.drops);
-    const matches = filterDrops(source, query);
-    if (filterDrops(source, query, rows).length === matches.length) return rows;
-
-    const listedIds = collectIds(listedDrops);
-    const newMatches = matches.filter(({ id }) => !listedIds.has(id));
-    listedDrops = sortDrops([...listedDrops, ...newMatches], query.sort, source.idfs);
-    return getCurrentVersions(listedDrops, source.drops);
+    const { drops, idfs } = source;
+    const structure = getDropStructure(drops);
+    const { otherIndexes } = partitionIndexes(listedDrops, structure);
+    const newMatches = filterDrops(source, query, pickDrops(drops, otherIndexes));
+    if (newMatches.length > 0) {
+      listedDrops = sortDrops([...listedDrops, ...newMatches], query.sort, idfs);
+    }
+    return pickDrops(drops, partitionIndexes(listedDrops, structure).listedIndexes);
   };
 }

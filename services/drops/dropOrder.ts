@@ -36,8 +36,17 @@ function sortIndexes(drops: readonly Drop[], sort: DropSort, idfs: readonly Idf[
 
 const getSortedIndexes = weakMapMemoize(sortIndexes);
 
+export function pickDrops(drops: readonly Drop[], indexes: readonly number[]): Drop[] {
+  // On Hermes this loop is faster than `map`, and it runs on every stage tap.
+  const pickedDrops = new Array<Drop>(indexes.length);
+  for (let position = 0; position < indexes.length; position++) {
+    pickedDrops[position] = drops[indexes[position]!]!;
+  }
+  return pickedDrops;
+}
+
 /** Drops without a location or an IDF come last, and the last updated drop comes first. */
 export function sortDrops(drops: readonly Drop[], sort: DropSort, idfs: readonly Idf[]): Drop[] {
   const cacheKey = sort === 'updated' ? drops : getDropStructure(drops);
-  return getSortedIndexes(cacheKey, sort, idfs).map((index) => drops[index]!);
+  return pickDrops(drops, getSortedIndexes(cacheKey, sort, idfs));
 }

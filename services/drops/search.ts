@@ -1,22 +1,13 @@
 import type { Drop, DropType } from '../models/entities';
 import { normalizeName } from '../text/names';
 import type { DropPredicate } from './filters';
-
-function cacheLowerCaseText(getText: (drop: Drop) => string): (drop: Drop) => string {
-  const texts = new WeakMap<Drop, string>();
-  return (drop) => {
-    let text = texts.get(drop);
-    if (text === undefined) {
-      text = getText(drop).toLowerCase();
-      texts.set(drop, text);
-    }
-    return text;
-  };
-}
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 // The line breaks keep a match from spanning two fields.
-const getLabelText = cacheLowerCaseText((drop) => `${drop.cableIds.join('\n')}\n${drop.location}`);
-const getNotesText = cacheLowerCaseText((drop) => drop.notes);
+const getLabelText = memoizeByIdentity((drop: Drop) =>
+  `${drop.cableIds.join('\n')}\n${drop.location}`.toLowerCase(),
+);
+const getNotesText = memoizeByIdentity((drop: Drop) => drop.notes.toLowerCase());
 
 /** Keeps the order of `drops`. A blank `searchText` finds none. */
 export function findDropsByIdOrLocation(drops: readonly Drop[], searchText: string): Drop[] {

@@ -13,25 +13,27 @@ export interface DropStats {
   stageCounts: StageCounts;
 }
 
+/** Runs on every stage tap. On Hermes, local counters and an index loop are the fastest form. */
 export function calculateStats(drops: readonly Drop[]): DropStats {
-  const stageCounts = sumStageCounts([]);
-  const stats = {
-    dropCount: drops.length,
-    cableCount: 0,
-    completeCount: 0,
-    attentionCount: 0,
-    stageCounts,
-  };
-  for (const drop of drops) {
-    stats.cableCount += drop.size;
-    if (isComplete(drop)) stats.completeCount++;
-    if (drop.attention) stats.attentionCount++;
-    if (drop.roughPulled) stageCounts.roughPulled++;
-    if (drop.terminated) stageCounts.terminated++;
-    if (drop.tested) stageCounts.tested++;
-    if (drop.patched) stageCounts.patched++;
+  let cableCount = 0;
+  let completeCount = 0;
+  let attentionCount = 0;
+  let roughPulled = 0;
+  let terminated = 0;
+  let tested = 0;
+  let patched = 0;
+  for (let index = 0; index < drops.length; index++) {
+    const drop = drops[index]!;
+    cableCount += drop.size;
+    if (isComplete(drop)) completeCount++;
+    if (drop.attention) attentionCount++;
+    if (drop.roughPulled) roughPulled++;
+    if (drop.terminated) terminated++;
+    if (drop.tested) tested++;
+    if (drop.patched) patched++;
   }
-  return stats;
+  const stageCounts = { roughPulled, terminated, tested, patched };
+  return { dropCount: drops.length, cableCount, completeCount, attentionCount, stageCounts };
 }
 
 export function sumStageCounts(countsList: readonly StageCounts[]): StageCounts {
