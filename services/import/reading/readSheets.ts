@@ -4,7 +4,7 @@ import type { Sheet } from '../sheet';
 import { parseDelimitedText } from './parseDelimitedText';
 import { readWorkbook } from './readWorkbook';
 
-export const MAX_FILE_MEGABYTES = 10;
+const MAX_FILE_MEGABYTES = 10;
 const EMPTY_FILE_MESSAGE = 'This file is empty. Choose one that has rows in it.';
 const UNDECODABLE_MESSAGE =
   'The text in this file can’t be read. Open it in your spreadsheet program and save it as CSV UTF-8 or XLSX.';
