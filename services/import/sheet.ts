@@ -35,6 +35,7 @@ export type WarningReporter = (message: string) => void;
 const PLAIN_LINE = /^[!-~]*$/;
 const INVISIBLE_CHARACTERS =
   /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffe\uffff]/g;
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
 const MAX_QUOTED_LENGTH = 40;
 
 export function getCellText(cell: Cell | undefined): string {
@@ -44,7 +45,12 @@ export function getCellText(cell: Cell | undefined): string {
 /** Returns `text` on one line, in the form that a phone's keyboard would type. */
 export function normalizeLine(text: string): string {
   if (PLAIN_LINE.test(text)) return text;
-  return text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(FULL_WIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'))
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function isFilled(cell: Cell | undefined): boolean {
