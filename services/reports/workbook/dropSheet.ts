@@ -1,7 +1,7 @@
 import type { CellValue, DataValidation, Worksheet } from 'exceljs';
 
 import { isComplete } from '../../drops/completion';
-import type { Drop, Timestamp } from '../../models/entities';
+import type { Timestamp } from '../../models/entities';
 import { NO_TYPE_LABEL } from '../../models/labels';
 import type { ProjectReport } from '../reportData';
 import {
