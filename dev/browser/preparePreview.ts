@@ -5,6 +5,7 @@ import { DATA_SETS } from '../sampleData/dataSets';
 import { seedEmptyStorage } from '../seedEmptyStorage';
 import { createBrowserServices } from './createBrowserServices';
 import { FAULTS } from './faults';
+import { suppressClickAfterLongPress } from './longPress';
 import { startFileServer } from './originFiles';
 
 /** Returns the member of `options` that the query parameter `name` selects, if it is present. */
@@ -27,6 +28,7 @@ export async function preparePreview(): Promise<Services> {
   const buildRecords = getParameterOption(url, 'data', DATA_SETS);
   const createFault = getParameterOption(url, 'fault', FAULTS);
   const services = createBrowserServices();
+  suppressClickAfterLongPress();
 
   if (buildRecords) await eraseData(services);
   await Promise.all([

@@ -20,6 +20,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list mounts all its rows. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { longPress, swipeBy } from '../support/gestures';
 import { waitUntilIdle } from '../support/navigation';
 import type { Scene } from '../support/scenes';
+import { tapButtons } from '../support/tapButtons';
 
 const NORTHGATE_URL = '/projects/northgate/drops?data=sample';
 const LONGEST_URL = '/projects/longest/drops?data=extreme';
@@ -42,10 +43,14 @@ async function selectRange(page: Page) {
   await page.getByText('2 selected').waitFor();
 }
 
+async function selectAllRows(page: Page) {
+  await tapButtons(page, 'Select');
+  await getButton(page, /^Select all/).tap();
+}
+
 async function selectAllMatches(page: Page, searchText: string) {
   await searchDrops(page, searchText);
-  await getButton(page, 'Select').tap();
-  await getButton(page, /^Select all/).tap();
+  await selectAllRows(page);
 }
 
 export const scenes: Scene[] = [
@@ -70,8 +75,7 @@ export const scenes: Scene[] = [
     url: NORTHGATE_URL,
     async prepare(page) {
       await filterByIdf(page, 'IDF-2');
-      for (const name of ['Attention', 'Incomplete', 'Has notes'])
-        await getButton(page, name).tap();
+      await tapButtons(page, 'Attention', 'Incomplete', 'Has notes');
     },
   },
   {
@@ -146,9 +150,6 @@ export const scenes: Scene[] = [
   {
     name: 'longest-selection',
     url: LONGEST_URL,
-    async prepare(page) {
-      await getButton(page, 'Select').tap();
-      await getButton(page, /^Select all/).tap();
-    },
+    prepare: selectAllRows,
   },
 ];
