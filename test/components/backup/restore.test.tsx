@@ -93,7 +93,9 @@ test('new projects are added, and then only the changed ones get a merge preview
 
   await pressButtons('Restore 1 project, then merge');
   await advanceTimers(100);
-  await pressButtons(/^Merge/, 'Done');
+  await pressButtons(/^Merge/);
+  await advanceTimers(100);
+  await pressButtons('Done');
 
   expect(screen).toHavePathname('/');
   expect(await readStoredRecords()).toMatchObject({ projects, contents: { Harbor: { drops } } });
