@@ -6,10 +6,10 @@ import { useAppDispatch, useAppStore } from '../../contexts/store/hooks';
 import type { BulkInput } from '../../services/bulk/bulkBatch';
 import { getInitialBulkInput } from '../../services/bulk/bulkDefaults';
 import { previewBulkBatch, type BulkPreview } from '../../services/bulk/bulkPreview';
-import { indexScopeDrops } from '../../services/editor/cableConflicts';
 import type { Template } from '../../services/models/entities';
 import { getProjectContents } from '../../services/records/records';
 import { returnToDropList, useDropSubmission } from '../editor/useDropSubmission';
+import { useScopeDrops } from '../editor/useScopeDrops';
 
 function omitBlankFields(errors: BulkPreview['errors'], input: BulkInput): BulkPreview['errors'] {
   const blankFields = (['start', 'end'] as const).filter((name) => input[name].trim() === '');
@@ -30,11 +30,7 @@ export function useBulkForm(template?: Template) {
   const submission = useDropSubmission(JSON.stringify(input) !== JSON.stringify(initialInput));
 
   const { drops } = submission;
-  const { idfId, dropTypeId } = input;
-  const scopeDrops = useMemo(
-    () => indexScopeDrops(drops, { idfId, dropTypeId }),
-    [drops, idfId, dropTypeId],
-  );
+  const scopeDrops = useScopeDrops(drops, input);
   const { batch, errors } = useMemo(
     () => previewBulkBatch(input, scopeDrops, drops.length),
     [input, scopeDrops, drops.length],

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { selectCameraDraft, setCameraDraft } from '../../contexts/store/cameraDraft';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
-import { findCableConflicts, indexScopeDrops } from '../../services/editor/cableConflicts';
+import { findCableConflicts } from '../../services/editor/cableConflicts';
 import {
   changeDraftCableId,
   changeDraftValues,
@@ -14,6 +14,7 @@ import {
 } from '../../services/editor/dropDraft';
 import type { Drop, DropValues } from '../../services/models/entities';
 import { useDropSubmission } from './useDropSubmission';
+import { useScopeDrops } from './useScopeDrops';
 
 /** The editor's state. `baseValues` are those of `storedDrop`, or the first ones of a new drop. */
 export function useDropForm(baseValues: DropValues, storedDrop?: Drop) {
@@ -33,11 +34,7 @@ export function useDropForm(baseValues: DropValues, storedDrop?: Drop) {
   }, [dispatch, recoveredDraft]);
 
   const values: DropValues = { ...baseValues, ...draft.changes };
-  const { idfId, dropTypeId } = values;
-  const scopeDrops = useMemo(
-    () => indexScopeDrops(drops, { idfId, dropTypeId }, dropId),
-    [drops, idfId, dropTypeId, dropId],
-  );
+  const scopeDrops = useScopeDrops(drops, values, dropId);
 
   function updateDraft(getNextDraft: (currentDraft: DropDraft) => DropDraft) {
     setDraft(getNextDraft);
