@@ -19,8 +19,12 @@ export function findStoredItems<Name extends ProjectCollection>(
     const collection: readonly CollectionTypes[Name][] = getProjectContents(records, projectId)[
       name
     ];
-    for (const item of collection) {
-      if (searchedItems.has(item.id)) storedItems.set(item.id, item);
+    let missingCount = searchedItems.size;
+    for (let index = 0; index < collection.length && missingCount > 0; index++) {
+      const item = collection[index]!;
+      if (!searchedItems.has(item.id)) continue;
+      storedItems.set(item.id, item);
+      missingCount--;
     }
   });
   return storedItems;
