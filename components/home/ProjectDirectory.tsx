@@ -56,7 +56,7 @@ export function ProjectDirectory() {
         <EmptyState
           icon="archive-outline"
           title="All projects are archived"
-          message="Start a new project, or look back at a finished one."
+          message="Start a new project, or open a finished one."
         >
           <AppButton
             variant="outlined"
