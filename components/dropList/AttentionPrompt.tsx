@@ -40,7 +40,7 @@ export function AttentionPrompt({ drops, onDismiss }: AttentionPromptProps) {
       <View style={styles.header}>
         <Icon name="flag" size={18} color="attention" />
         <AppText variant="secondaryStrong" color="attention" numberOfLines={2} style={styles.title}>
-          What is wrong with {describeDrops(drops)}?
+          Reason for {describeDrops(drops)}
         </AppText>
         <IconButton icon="close" label="Skip the reason" color="attention" onPress={onDismiss} />
       </View>

@@ -118,6 +118,6 @@ const useStyles = createThemedStyles((colors) => ({
   selectedRow: { backgroundColor: colors.surfaceVariant },
   heading: { paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.sm },
   stages: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  selectionLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  selectionLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   bars: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { selectDropQuery, setSearchText } from '../../contexts/store/dropListSettings';
@@ -7,15 +7,20 @@ import { AppButton } from '../ui/AppButton';
 import { SearchField } from '../ui/SearchField';
 import { SPACING } from '../ui/theme';
 
+const FULL_PLACEHOLDER_WIDTH = 350;
+
 export function DropSearchBar({ canAdd, onAdd }: { canAdd: boolean; onAdd: () => void }) {
   const dispatch = useAppDispatch();
   const { id: projectId } = useProject();
   const searchText = useAppSelector((state) => selectDropQuery(state, projectId).searchText);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.bar}>
       <SearchField
         label="Search drops"
-        placeholder="ID, room, type or note"
+        placeholder={
+          width / fontScale < FULL_PLACEHOLDER_WIDTH ? 'Search' : 'ID, room, type or note'
+        }
         value={searchText}
         onChangeText={(text) => dispatch(setSearchText(projectId, text))}
         style={styles.field}

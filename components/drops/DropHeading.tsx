@@ -14,6 +14,14 @@ import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { SPACING } from '../ui/theme';
 
+/** The characters that fit on one line at 320 dp. */
+const MAX_LINE_LENGTH = 26;
+
+/** Splits after each separator, so that a long label wraps between IDs and not at a hyphen. */
+function splitLongLabel(label: string): string[] {
+  return label.length > MAX_LINE_LENGTH ? label.split(/(?<= [·–]) /) : [label];
+}
+
 function useDropDetails(drop: Drop) {
   const description = useAppSelector((state) => selectDropDescription(state, drop));
   const isDuplicate = useAppSelector((state) => selectIsDuplicate(state, drop));
@@ -46,9 +54,13 @@ export function DropHeading({ drop }: { drop: Drop }) {
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
-        <AppText variant="cableId" style={styles.cableIds}>
-          {formatCableIds(drop.cableIds)}
-        </AppText>
+        <View style={styles.cableIds}>
+          {splitLongLabel(formatCableIds(drop.cableIds)).map((part, index) => (
+            <AppText key={index} variant="cableId" style={styles.cableId}>
+              {part}
+            </AppText>
+          ))}
+        </View>
         {isDuplicate && <Badge tone="error" icon="content-duplicate" label="Duplicate" />}
         {drop.attention && <Badge tone="attention" icon="flag" label="Attention" />}
         {showsCompletion && <Badge tone="success" icon="check-bold" label={completionLabel} />}
@@ -67,7 +79,14 @@ export function DropHeading({ drop }: { drop: Drop }) {
 const styles = StyleSheet.create({
   heading: { flexGrow: 1, flexShrink: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  cableIds: { flexGrow: 1, maxWidth: '100%' },
+  cableIds: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+  },
+  cableId: { maxWidth: '100%' },
   descriptionLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   description: { flexShrink: 1 },
 });

@@ -12,6 +12,7 @@ import { STAGE_ICONS } from './stageIcons';
 
 const ICON_SIZE = 18;
 const BAR_HEIGHT = 6;
+const BAR_MARGIN = 3;
 
 interface StageButtonsProps {
   /** `mixed` is for a selection in which only some drops have the stage. */
@@ -86,7 +87,7 @@ export function StageButtons({
 export function StageBars({ values, isComplete }: { values: StageFlags; isComplete: boolean }) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={styles.bars}>
       {STAGES.map((stage) => (
         <View key={stage} style={[styles.button, styles.barColumn]}>
           <View
@@ -124,10 +125,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outlineVariant,
   },
   mixedButton: { borderColor: colors.primary, borderStyle: 'dashed' },
-  barColumn: { borderColor: 'transparent' },
+  bars: { flexDirection: 'row', marginRight: -BAR_MARGIN },
+  barColumn: { borderColor: 'transparent', borderLeftWidth: 0, borderRightWidth: 0 },
   bar: {
     alignSelf: 'stretch',
     height: BAR_HEIGHT,
+    marginHorizontal: BAR_MARGIN,
     marginVertical: (ICON_SIZE - BAR_HEIGHT) / 2,
     borderRadius: BAR_HEIGHT / 2,
     backgroundColor: colors.outlineVariant,

@@ -63,10 +63,7 @@ export const scenes: Scene[] = [
       await filterByIdf(page, 'IDF-2');
       await openSheet(page, 'To do');
       await page.getByRole('radio', { name: 'Needs testing' }).tap();
-      await page
-        .getByRole('checkbox', { name: /^Tested, /, checked: false })
-        .first()
-        .tap();
+      await page.getByRole('checkbox', { name: 'Tested, 2A-019' }).first().tap();
       await getButton(page, 'Undo').waitFor();
     },
   },
