@@ -1,4 +1,4 @@
-import { memo, type ComponentProps } from 'react';
+import { memo, useDeferredValue, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -26,7 +26,9 @@ export function PinLayer({ drops, selectedId, zoom, onActivate }: PinLayerProps)
   const inverseScaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / Math.min(scale.get(), maxScale) }],
   }));
-  return drops.map((drop) => (
+  // Hundreds of pins take long to mount. The plan and its panel do not wait for them.
+  const shownDrops = useDeferredValue(drops, []);
+  return shownDrops.map((drop) => (
     <PlanPin
       key={drop.id}
       drop={drop}

@@ -13,7 +13,6 @@ import { selectDrops, selectMediaItems } from './selectors';
 const getGalleryItems = weakMapMemoize(listGalleryItems);
 const getPinnedDrops = weakMapMemoize(listPinnedDrops);
 const getPinCounts = weakMapMemoize(countPinsByPlan);
-const getQueueHead = weakMapMemoize(peekPinQueue);
 const getLinkedPhotos = weakMapMemoize((items: readonly MediaItem[], dropId: string) =>
   items.filter((item) => item.kind === 'photo' && item.dropIds.includes(dropId)),
 );
@@ -35,7 +34,7 @@ export const selectPinCount = (state: RootState, { projectId, id }: MediaItem) =
   getPinCounts(selectDrops(state, projectId)).get(id) ?? 0;
 
 export const selectPinQueueHead = (state: RootState, projectId: string, queue: PinQueue) =>
-  getQueueHead(selectDrops(state, projectId), state.records.dropTypes, queue);
+  peekPinQueue(selectDrops(state, projectId), state.records.dropTypes, queue);
 
 export function defineZoomPreference({ projectId, id }: MediaItem) {
   return defineProjectPreference<ZoomState | undefined>(projectId, `zoom/${id}`, undefined);

@@ -1,6 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getCableSortKey } from '../drops/cableIds';
 import type { Drop, DropType } from '../models/entities';
-import { compareKeys } from '../text/naturalOrder';
 import { filterDrops, type PickerQuery } from './pickerQuery';
 import { listPinnedDrops } from './pins';
 
@@ -12,33 +13,34 @@ export interface PinQueue {
   start?: QueuePosition;
 }
 
-function compareDrops(left: QueuePosition, right: QueuePosition): number {
-  const order = compareKeys(getCableSortKey(left.cableIds), getCableSortKey(right.cableIds));
-  return order || compareKeys(left.id, right.id);
+/** The ID orders drops that have the same cable IDs. */
+function getPositionKey({ cableIds, id }: QueuePosition): string {
+  return `${getCableSortKey(cableIds)}\u0000\u0000${id}`;
 }
 
 /** One pass instead of a sort, because it runs after each tap on up to 20,000 drops. */
-function findFirstDrop(drops: readonly Drop[], start?: QueuePosition): Drop | undefined {
-  const laterDrops = start ? drops.filter((drop) => compareDrops(drop, start) >= 0) : drops;
-  let firstDrop: Drop | undefined;
-  for (const drop of laterDrops.length > 0 ? laterDrops : drops) {
-    if (!firstDrop || compareDrops(drop, firstDrop) < 0) firstDrop = drop;
+function findFirstDrop(drops: readonly Drop[], startKey = ''): Drop | undefined {
+  let first: { drop: Drop; key: string } | undefined;
+  for (const drop of drops) {
+    const key = getPositionKey(drop);
+    if (key >= startKey && (!first || key < first.key)) first = { drop, key };
   }
-  return firstDrop;
+  return first?.drop;
 }
 
 export function listUnpinnedDrops(drops: readonly Drop[]): Drop[] {
   return drops.filter((drop) => drop.pin === null);
 }
 
-export function peekPinQueue(
-  drops: readonly Drop[],
-  dropTypes: readonly DropType[],
-  { query, start }: PinQueue,
-): { nextDrop: Drop | undefined; remainingCount: number } {
-  const queuedDrops = filterDrops(listUnpinnedDrops(drops), dropTypes, query);
-  return { nextDrop: findFirstDrop(queuedDrops, start), remainingCount: queuedDrops.length };
-}
+/** Cached, so that a tap reuses the result that the screen shows. */
+export const peekPinQueue = weakMapMemoize(
+  (drops: readonly Drop[], dropTypes: readonly DropType[], { query, start }: PinQueue) => {
+    const queuedDrops = filterDrops(listUnpinnedDrops(drops), dropTypes, query);
+    const nextDrop =
+      (start && findFirstDrop(queuedDrops, getPositionKey(start))) ?? findFirstDrop(queuedDrops);
+    return { nextDrop, remainingCount: queuedDrops.length };
+  },
+);
 
 /** Moves `skippedDrop`, which is the next in `queue`, to its end. */
 export function skipDrop(

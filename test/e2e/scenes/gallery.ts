@@ -74,6 +74,28 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'adding',
+    url: GALLERY_URL,
+    prepare: async (page) => {
+      // Decoding never ends, so the progress stays on screen.
+      await page.evaluate(
+        () => void (window.createImageBitmap = () => new Promise(() => undefined)),
+      );
+      await tapButtons(page, 'Add', 'Photo');
+      await chooseFiles(getButton(page, 'Photo library'), [PHOTO_PATH, PHOTO_PATH]);
+      await page.getByText('Adding photo 1 of 2').waitFor();
+    },
+  },
+  {
+    name: 'missing-thumbnails',
+    url: '/projects/northgate?data=sample',
+    prepare: async (page) => {
+      await removeMediaFiles(page);
+      await page.getByRole('tab', { name: 'Gallery' }).tap();
+      await page.getByText('File missing').first().waitFor();
+    },
+  },
+  {
     name: 'missing-file',
     url: '/projects/northgate?data=sample',
     prepare: async (page) => {
