@@ -73,7 +73,6 @@ export function GalleryScreen() {
       )}
       {!isEmpty && (
         <ChipRow>
-          <Chip label="All" selected={kind === null} onPress={() => setKindFilter(null)} />
           {MEDIA_KIND_ORDER.map((option) => (
             <Chip
               key={option}

@@ -38,7 +38,7 @@ export function MediaThumbnail({ item, style }: MediaThumbnailProps) {
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory"
-          alt=""
+          accessibilityLabel=""
           onError={() => setFailedUri(uri)}
           style={[StyleSheet.absoluteFill, isPlanKind(item.kind) && styles.paper]}
         />

@@ -68,7 +68,7 @@ export function ZoomCanvas({
           <Animated.View style={[styles.content, layout.fitted, transformStyle]}>
             <Image
               accessible
-              alt={getMediaTitle(item)}
+              accessibilityLabel={getMediaTitle(item)}
               source={{ uri }}
               contentFit="fill"
               // A copy decoded at the view's size would be blurry when zoomed.

@@ -3,9 +3,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
 import { findById, getProjectContents } from '../../../services/records/records';
 import { enterText, pressButtons, pressControl } from '../../support/actions';
+import { fireGesture, measureCanvas } from '../../support/canvasActions';
 import { buildMediaFixture } from '../../support/mediaRecords';
 import { renderApp } from '../../support/renderApp';
-import { fireGesture, measureCanvas } from './canvasActions';
 
 const PLAN_URL = '/projects/project1/media/plan';
 

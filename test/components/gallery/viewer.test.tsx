@@ -1,9 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { enterText, pressButtons, pressControl } from '../../support/actions';
+import { fireGesture, measureCanvas } from '../../support/canvasActions';
 import { buildMediaFixture } from '../../support/mediaRecords';
 import { advanceTimers, renderApp } from '../../support/renderApp';
-import { fireGesture, measureCanvas } from './canvasActions';
 
 async function openViewer(path: string) {
   const app = await renderApp({

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from './renderApp';
 
 const CANVAS_SIZE = 400;
 
