@@ -15,7 +15,7 @@ export function MergeNotices({ summary }: { summary: MergeSummary }) {
       )}
       {!!missingMedia && (
         <Notice tone="neutral" icon="image-off-outline">
-          {`Left out of this file and not on this phone: ${missingMedia}.`}
+          {`${missingMedia} not included. Ask for a file with photos and plans.`}
         </Notice>
       )}
     </>

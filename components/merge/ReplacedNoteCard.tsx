@@ -30,13 +30,11 @@ function NoteText({ label, notes }: { label: string; notes: string }) {
 
 export function ReplacedNoteCard({ note, isKept, onToggle, disabled }: ReplacedNoteCardProps) {
   const { drop, phoneNotes, keptNotes } = note;
-  const cableIds = formatCableIds(drop.cableIds);
   const keepsOnlyPhoneNote = keptNotes === phoneNotes;
-  const keptText = keepsOnlyPhoneNote ? 'keeps this phone’s note' : 'gets both notes';
   return (
     <ListCard>
       <View style={styles.notes}>
-        <AppText variant="smallCableId">{cableIds}</AppText>
+        <AppText variant="smallCableId">{formatCableIds(drop.cableIds)}</AppText>
         <NoteText label="On this phone" notes={phoneNotes} />
         <NoteText label="Newer, in the file" notes={drop.notes} />
       </View>
@@ -44,7 +42,9 @@ export function ReplacedNoteCard({ note, isKept, onToggle, disabled }: ReplacedN
         <ChoiceRow
           role="checkbox"
           title={keepsOnlyPhoneNote ? 'Keep mine' : 'Keep both'}
-          description={`This drop ${isKept ? keptText : 'loses this phone’s note'}`}
+          description={
+            keepsOnlyPhoneNote ? 'Leaves your note as it is' : 'Adds the newer note below yours'
+          }
           checked={isKept}
           onPress={onToggle}
           disabled={disabled}

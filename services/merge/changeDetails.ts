@@ -1,7 +1,7 @@
 import { formatCableIds, sortByCableId } from '../drops/cableIds';
 import type { DropFlag } from '../drops/selection';
 import type { PreviewItem } from '../import/importPlan';
-import { getMediaTitle, MEDIA_KIND_LABELS } from '../media/mediaKinds';
+import { MEDIA_KIND_LABELS } from '../media/mediaKinds';
 import type { Drop } from '../models/entities';
 import { NO_IDF_LABEL, NO_TYPE_LABEL, STAGE_LABELS } from '../models/labels';
 import { findById, getProjectContents, requireById, type Records } from '../records/records';
@@ -63,8 +63,8 @@ export function listChangeDetails(
     deletions: [
       ...idfs.deleted.map(({ name }) => ({ subject: name, detail: 'IDF' })),
       ...media.deleted.map((item) => ({
-        subject: getMediaTitle(item),
-        detail: MEDIA_KIND_LABELS[item.kind],
+        subject: MEDIA_KIND_LABELS[item.kind],
+        detail: item.caption || 'No caption',
       })),
       ...listDrops(previous, drops.deleted),
     ],

@@ -5,11 +5,13 @@ function isContainer(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
-/** Compares JSON values. It ignores the order of keys, and keys whose value is undefined. */
-export function isEqualJson(left: unknown, right: unknown): boolean {
-  if (!isContainer(left) || !isContainer(right)) return left === right;
+/** Compares JSON values. It ignores the order of keys, undefined values and `ignoredKey`. */
+export function isEqualJson(left: unknown, right: unknown, ignoredKey?: string): boolean {
+  if (left === right) return true;
+  if (!isContainer(left) || !isContainer(right)) return false;
   for (const key in left) {
-    if (left[key] !== right[key] && !isEqualJson(left[key], right[key])) return false;
+    if (left[key] === right[key] || key === ignoredKey) continue;
+    if (!isEqualJson(left[key], right[key])) return false;
   }
   for (const key in right) if (left[key] === undefined && right[key] !== undefined) return false;
   return true;

@@ -14,6 +14,7 @@ import {
   PROJECT_FIELDS,
 } from '../records/fieldVersions';
 import { normalizeName } from '../text/names';
+import { isEqualJson } from './diffRecords';
 import type { DropEntry, Entry, Replica } from './replica';
 
 type Versioned<Field extends string> = VersionedRecord<Field> & Record<Field, unknown>;
@@ -68,12 +69,13 @@ function takeFields<Field extends string, Item extends Versioned<Field>>(
   left: Item,
   right: Item,
 ): Item {
-  const record = {
+  const record: Item = {
     ...left,
     updatedAt: getLaterTime(left.updatedAt, right.updatedAt),
     fieldUpdatedAt: joinTimes(left.fieldUpdatedAt, right.fieldUpdatedAt),
   };
-  return Object.assign(record, ...newerFields.map((field) => ({ [field]: right[field] }))) as Item;
+  for (const field of newerFields) record[field] = right[field];
+  return record;
 }
 
 function joinRecords<Field extends string, Item extends Versioned<Field>>(
@@ -85,7 +87,18 @@ function joinRecords<Field extends string, Item extends Versioned<Field>>(
   return takeFields(listNewerFields(fields, left, right, winsTie), left, right);
 }
 
-function joinDrops(left: DropEntry, right: DropEntry): Omit<DropEntry, 'deletedAt'> {
+/** Most drops are the same on both phones. Their `dropTypeId` can differ, and is not read. */
+function isSameDrop(left: DropEntry, right: DropEntry): boolean {
+  return (
+    left.record.updatedAt === right.record.updatedAt &&
+    left.dropType?.name === right.dropType?.name &&
+    left.dropType?.renamedAt === right.dropType?.renamedAt &&
+    isEqualJson(left.record, right.record, 'dropTypeId')
+  );
+}
+
+function joinDrops(left: DropEntry, right: DropEntry): DropEntry {
+  if (isSameDrop(left, right)) return left;
   const winsTie = (field: DropField) => getDropTieKey(right, field) > getDropTieKey(left, field);
   const newerFields = listNewerFields(DROP_FIELDS, left.record, right.record, winsTie);
   const record = takeFields(newerFields, left.record, right.record);
@@ -95,7 +108,11 @@ function joinDrops(left: DropEntry, right: DropEntry): Omit<DropEntry, 'deletedA
     record.stageCompletedAt = { ...record.stageCompletedAt, [stage]: completedAt };
     if (!completedAt) delete record.stageCompletedAt[stage];
   }
-  return { record, dropType: (newerFields.includes('dropTypeId') ? right : left).dropType };
+  return {
+    ...left,
+    record,
+    dropType: (newerFields.includes('dropTypeId') ? right : left).dropType,
+  };
 }
 
 /** Each link is a field of its own. Between equal times the link wins over its removal. */
@@ -116,21 +133,14 @@ function joinMediaItems(left: MediaItem, right: MediaItem): MediaItem {
 function joinEntries<Value extends Entry<unknown>>(
   left: ReadonlyMap<string, Value>,
   right: ReadonlyMap<string, Value>,
-  joinValues: (left: Value, right: Value) => Omit<Value, 'deletedAt'>,
+  joinValues: (left: Value, right: Value) => Value,
 ): Map<string, Value> {
   const entries = new Map(left);
   right.forEach((rightEntry, id) => {
     const leftEntry = left.get(id);
-    entries.set(
-      id,
-      leftEntry
-        ? {
-            ...leftEntry,
-            ...joinValues(leftEntry, rightEntry),
-            deletedAt: getLaterTime(leftEntry.deletedAt, rightEntry.deletedAt),
-          }
-        : rightEntry,
-    );
+    const entry = leftEntry ? joinValues(leftEntry, rightEntry) : rightEntry;
+    const deletedAt = getLaterTime(leftEntry?.deletedAt ?? null, rightEntry.deletedAt);
+    entries.set(id, deletedAt === entry.deletedAt ? entry : { ...entry, deletedAt });
   });
   return entries;
 }
@@ -144,9 +154,11 @@ export function joinReplicas(local: Replica, incoming: Replica): Replica {
     project: joinRecords(PROJECT_FIELDS, local.project, incoming.project),
     drops: joinEntries(local.drops, incoming.drops, joinDrops),
     idfs: joinEntries(local.idfs, incoming.idfs, (left, right) => ({
+      ...left,
       record: joinRecords(IDF_FIELDS, left.record, right.record),
     })),
     mediaItems: joinEntries(local.mediaItems, incoming.mediaItems, (left, right) => ({
+      ...left,
       record: joinMediaItems(left.record, right.record),
     })),
   };

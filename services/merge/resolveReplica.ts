@@ -23,6 +23,17 @@ function resolveLinks(item: MediaItem, liveDropIds: ReadonlySet<string>): MediaI
   return { ...item, dropIds: item.dropIds.filter((id) => liveDropIds.has(id)), hiddenDropIds };
 }
 
+function resolveIdf(drop: Drop, shownIds: ReadonlyMap<string | null, string>): Drop {
+  const idfId = shownIds.get(drop.idfId) ?? null;
+  if (idfId === drop.idfId) return drop;
+  return idfId && drop.idfId ? { ...drop, idfId, aliasIdfId: drop.idfId } : { ...drop, idfId };
+}
+
+function resolvePin(drop: Drop, plans: ReadonlyMap<string, MediaItem>): Drop {
+  const { pin } = drop;
+  return pin && !plans.has(pin.mediaId) ? { ...drop, pin: null, hiddenPin: pin } : drop;
+}
+
 /**
  * Turns `replica` into records to store, with unique IDF names and no dangling reference. What it
  * cannot show it moves into hidden fields, from which `readReplica` gets it back.
@@ -53,19 +64,15 @@ export function resolveReplica(replica: Replica, phone: Phone): ResolvedReplica 
   const typesByName = resolveDropTypes(phone.dropTypes, usedTypes, phone.generateId);
   const resolveType = ({ record, dropType }: DropEntry): Drop => {
     const phoneType = dropType && typesByName.get(normalizeName(dropType.name));
-    const drop = { ...record, dropTypeId: phoneType?.id ?? null };
-    if (dropType && !phoneType) drop.hiddenDropType = dropType;
-    return drop;
+    if (dropType && !phoneType) return { ...record, dropTypeId: null, hiddenDropType: dropType };
+    const dropTypeId = phoneType?.id ?? null;
+    return dropTypeId === record.dropTypeId ? record : { ...record, dropTypeId };
   };
 
   const plans = indexById(mediaItems.filter(({ kind }) => isPlanKind(kind)));
-  const drops = liveDrops.map((entry) => {
-    const drop = resolveType(entry);
-    const { idfId, pin } = drop;
-    drop.idfId = resolvedIdfs.shownIds.get(idfId) ?? null;
-    if (idfId && drop.idfId && drop.idfId !== idfId) drop.aliasIdfId = idfId;
-    return pin && !plans.has(pin.mediaId) ? { ...drop, pin: null, hiddenPin: pin } : drop;
-  });
+  const drops = liveDrops.map((entry) =>
+    resolvePin(resolveIdf(resolveType(entry), resolvedIdfs.shownIds), plans),
+  );
   for (const entry of deletedDrops) {
     const record = resolveType(entry);
     const { id, projectId } = record;

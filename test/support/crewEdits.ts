@@ -21,9 +21,14 @@ import type { TestPhone } from './archives';
 import { TEST_PROJECT_ID as projectId } from './builders';
 import { getContents, getRecords } from './crew';
 
-export function addImage({ services }: TestPhone, kind: MediaKind, dropIds: string[] = []) {
+export function addImage(
+  { services }: TestPhone,
+  kind: MediaKind,
+  dropIds: string[] = [],
+  targetProjectId = projectId,
+) {
   const uri = services.fileSystem.addCacheFile('jpg', buildFakeImage());
-  return addMediaItem({ uri, name: 'image.jpg' }, { projectId, kind, dropIds });
+  return addMediaItem({ uri, name: 'image.jpg' }, { projectId: targetProjectId, kind, dropIds });
 }
 
 export function selectItem<Item>(items: readonly Item[], index: number): Item {
