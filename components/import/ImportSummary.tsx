@@ -34,7 +34,8 @@ export function ImportSummary({ headline, figures }: ImportSummaryProps) {
         </AppText>{' '}
         {getLabel(headline)}
       </AppText>
-      <View style={styles.figures}>
+      {/* Focusable, so that a keyboard can scroll a preview that has no control. */}
+      <View tabIndex={0} style={styles.figures}>
         {figures.map((figure) => (
           <View key={figure.singular} accessible role="group" aria-label={getSpokenText(figure)}>
             <AppText variant="title" color="onSummarySurface">

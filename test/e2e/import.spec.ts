@@ -11,7 +11,7 @@ const getButton = (page: Page, name: string) => page.getByRole('button', { name,
 test('a pull sheet and its test results are imported from the drop list', async ({ page }) => {
   await openApp(page, '/projects/emptyProject/drops?data=extreme');
 
-  await tapButtons(page, 'Import a pull sheet');
+  await tapButtons(page, 'Add drops', 'Import a pull sheet');
   await chooseFiles(
     getButton(page, 'Choose a file'),
     getImportFixturePath('semicolon-with-stages.csv'),

@@ -1,3 +1,5 @@
+import { readDropSheets } from '../../services/import/appWorkbook/readDropSheets';
+import type { ImportPlan } from '../../services/import/importPlan';
 import {
   DEFAULT_PULL_SHEET_CHOICES,
   planPullSheet,
@@ -5,16 +7,17 @@ import {
 } from '../../services/import/pullSheet/planPullSheet';
 import { getDefaultPullSheetOptions } from '../../services/import/pullSheet/pullSheetOptions';
 import { readPullSheet } from '../../services/import/pullSheet/readPullSheet';
-import { readTextSheets } from '../../services/import/reading/readSheets';
+import { readSheets, readTextSheets } from '../../services/import/reading/readSheets';
 import type { ResultScope } from '../../services/import/testResults/matchTests';
 import { planTestResults } from '../../services/import/testResults/planTestResults';
 import {
   detectResultTables,
   readTestResults,
 } from '../../services/import/testResults/readTestResults';
-import type { ImportPlan } from '../../services/import/importPlan';
 import { applyChangeSet } from '../../services/records/changeSet';
 import { getProjectContents, type Records } from '../../services/records/records';
+import { getProjectReport } from '../../services/reports/reportData';
+import { buildProjectWorkbook } from '../../services/reports/workbook/projectWorkbook';
 import { createIdGenerator } from '../fakes/createFakeServices';
 import { TEST_PROJECT_ID } from './builders';
 
@@ -22,6 +25,11 @@ export const IMPORT_CONTEXT = {
   now: '2026-03-10T15:00:00.000Z',
   generateId: createIdGenerator('imported'),
 };
+
+export const exportProject = (records: Records) =>
+  buildProjectWorkbook(getProjectReport(records, TEST_PROJECT_ID), new Date(IMPORT_CONTEXT.now));
+
+export const readAppWorkbook = async (bytes: Uint8Array) => readDropSheets(await readSheets(bytes));
 
 export function applyPlan<Plan extends ImportPlan>(previousRecords: Records, plan: Plan) {
   const records = applyChangeSet(previousRecords, plan.changeSet);

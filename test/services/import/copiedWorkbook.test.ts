@@ -3,11 +3,7 @@ import fc from 'fast-check';
 import { generateRecords } from '../../../dev/sampleData/generateRecords';
 import { planWorkbookCopy } from '../../../services/import/appWorkbook/planWorkbookCopy';
 import { isExportOfProject } from '../../../services/import/appWorkbook/planWorkbookUpdate';
-import { readDropSheets } from '../../../services/import/appWorkbook/readDropSheets';
 import { listNamedDrops } from '../../../services/import/namedDrops';
-import { readSheets } from '../../../services/import/reading/readSheets';
-import { getProjectReport } from '../../../services/reports/reportData';
-import { buildProjectWorkbook } from '../../../services/reports/workbook/projectWorkbook';
 import { FLAG_FIELDS } from '../../../services/reports/workbookLayout';
 import {
   buildTestDrop,
@@ -17,23 +13,25 @@ import {
   buildTestRecords,
   TEST_PROJECT_ID,
 } from '../../support/builders';
-import { applyPlan, IMPORT_CONTEXT } from '../../support/planImports';
+import {
+  applyPlan,
+  exportProject,
+  IMPORT_CONTEXT,
+  readAppWorkbook,
+} from '../../support/planImports';
 
 const now = new Date(IMPORT_CONTEXT.now);
-const exportProject = (records: Records) =>
-  buildProjectWorkbook(getProjectReport(records, TEST_PROJECT_ID), now);
-const readWorkbook = async (bytes: Uint8Array) => readDropSheets(await readSheets(bytes));
 
 async function copyInto(records: Records, bytes: Uint8Array) {
   return applyPlan(
     records,
-    planWorkbookCopy(records, TEST_PROJECT_ID, await readWorkbook(bytes), IMPORT_CONTEXT),
+    planWorkbookCopy(records, TEST_PROJECT_ID, await readAppWorkbook(bytes), IMPORT_CONTEXT),
   );
 }
 
 describe('a workbook of another project', () => {
   it('is not taken for an export of this project', async () => {
-    const dropSheets = await readWorkbook(
+    const dropSheets = await readAppWorkbook(
       await exportProject(buildTestRecords({ drops: buildTestDrops(1) })),
     );
 

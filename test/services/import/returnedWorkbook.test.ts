@@ -1,14 +1,11 @@
 import type { Workbook } from 'exceljs';
 
 import { planWorkbookUpdate } from '../../../services/import/appWorkbook/planWorkbookUpdate';
-import { readDropSheets } from '../../../services/import/appWorkbook/readDropSheets';
-import { readSheets } from '../../../services/import/reading/readSheets';
 import type { Drop } from '../../../services/models/entities';
 import { isEmptyChangeSet } from '../../../services/records/changeSet';
 import { getProjectContents } from '../../../services/records/records';
-import { getGroupReport, getProjectReport } from '../../../services/reports/reportData';
+import { getGroupReport } from '../../../services/reports/reportData';
 import { buildGroupWorkbook } from '../../../services/reports/workbook/groupWorkbook';
-import { buildProjectWorkbook } from '../../../services/reports/workbook/projectWorkbook';
 import {
   buildTestDrop,
   buildTestGroup,
@@ -17,17 +14,19 @@ import {
   TEST_PROJECT_ID,
 } from '../../support/builders';
 import { editXlsx, setDropSheetCell } from '../../support/importFiles';
-import { applyPlan, IMPORT_CONTEXT } from '../../support/planImports';
+import {
+  applyPlan,
+  exportProject,
+  IMPORT_CONTEXT,
+  readAppWorkbook,
+} from '../../support/planImports';
 
 const now = new Date(IMPORT_CONTEXT.now);
-const exportProject = (records: Records) =>
-  buildProjectWorkbook(getProjectReport(records, TEST_PROJECT_ID), now);
-const readWorkbook = async (bytes: Uint8Array) => readDropSheets(await readSheets(bytes));
 
 async function updateFrom(records: Records, bytes: Uint8Array) {
   return applyPlan(
     records,
-    planWorkbookUpdate(records, TEST_PROJECT_ID, await readWorkbook(bytes), IMPORT_CONTEXT),
+    planWorkbookUpdate(records, TEST_PROJECT_ID, await readAppWorkbook(bytes), IMPORT_CONTEXT),
   );
 }
 
