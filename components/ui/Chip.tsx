@@ -2,7 +2,14 @@ import { View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
-import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, useColors } from './theme';
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  TEXT_STYLES,
+  TOUCH_TARGET_SIZE,
+  useColors,
+} from './theme';
 
 interface ChipProps {
   label: string;
@@ -60,6 +67,8 @@ const useStyles = createThemedStyles((colors) => ({
   label: {
     ...TEXT_STYLES.secondaryStrong,
     letterSpacing: 0,
+    minWidth: TOUCH_TARGET_SIZE - 2 * SPACING.md,
+    textAlign: 'center',
     marginVertical: 12,
     marginLeft: SPACING.md,
     marginRight: SPACING.md,
