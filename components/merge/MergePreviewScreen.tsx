@@ -68,12 +68,14 @@ export function MergePreviewScreen({
           icon="check-bold"
           tone="success"
           title="Merged"
-          message={describeMerge(result)}
+          message={describeMerge(result) || 'Your notes stay as they were.'}
         />
         <MergeNotices summary={result} />
-        <Notice tone="neutral" icon="history">
-          The project as it was is in Settings, under Snapshots.
-        </Notice>
+        {result.changeCount > 0 && (
+          <Notice tone="neutral" icon="history">
+            A snapshot from before the merge is in Settings.
+          </Notice>
+        )}
       </MergeResultScreen>
     );
   }

@@ -41,7 +41,7 @@ export function MergeReviewScreen({
   const project = useAppSelector((state) => selectProject(state, projectId));
   const task = useTask();
   const [keptNoteIds, setKeptNoteIds] = useState<ReadonlySet<string>>(new Set());
-  const origin = `shared ${formatDayAndTime(archive.createdAt, clock.now())}`;
+  const fileTime = formatDayAndTime(archive.createdAt, clock.now());
 
   const startMerge = () =>
     task.runTask(async (observer) => {
@@ -82,8 +82,8 @@ export function MergeReviewScreen({
       <ImportSummary
         headline={{
           count: summary.changeCount,
-          singular: `change, ${origin}`,
-          plural: `changes, ${origin}`,
+          singular: `change · ${fileTime}`,
+          plural: `changes · ${fileTime}`,
         }}
         figures={summary.figures}
       />

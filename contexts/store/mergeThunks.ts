@@ -5,7 +5,7 @@ import { mergeProject } from '../../services/merge/mergeProject';
 import type { MergeSummary } from '../../services/merge/mergeSummary';
 import { assertNotArchived } from '../../services/records/commitRules';
 import { requireById } from '../../services/records/records';
-import type { TaskObserver } from '../../services/tasks/progress';
+import { CancelledError, type TaskObserver } from '../../services/tasks/progress';
 import type { AppThunk } from './createStore';
 import { defineZoomPreference } from './mediaSelectors';
 import { setPreference } from './preferences';
@@ -32,6 +32,7 @@ export function mergeArchive(
           const plan = mergeProject(records, archive, projectId, context, keptNoteIds);
           // Few snapshots are kept, and a file with nothing new must not push one out.
           if (plan.summary.changeCount > 0) await saveSafetySnapshot(services, records, 'merge');
+          if (observer?.signal?.aborted) throw new CancelledError();
           return plan;
         },
         observer,

@@ -1,12 +1,14 @@
 import { toggleStage } from '../../contexts/store/dropThunks';
 import { createGroup } from '../../contexts/store/groupThunks';
 import { deleteMediaItem } from '../../contexts/store/mediaThunks';
+import { mergeArchive } from '../../contexts/store/mergeThunks';
 import { setProjectArchived, updateProject } from '../../contexts/store/projectThunks';
 import { openSnapshot } from '../../services/backup/openSnapshot';
 import { listSnapshotFiles } from '../../services/backup/snapshotFiles';
 import { hasMergeChanges } from '../../services/merge/mergeProject';
 import { SAVE_FAILED_MESSAGE } from '../../services/models/errors';
 import { MAX_DROPS_PER_PROJECT } from '../../services/models/limits';
+import { CancelledError } from '../../services/tasks/progress';
 import { createBackupBytes, openBytes, readMediaFiles, type TestPhone } from '../support/archives';
 import {
   buildTestDrops,
@@ -64,6 +66,15 @@ test('a failed save leaves the records and the media files as they were', async 
 
   expect(getRecords(lead)).toEqual(CREW_RECORDS);
   expect(readMediaFiles(lead)).toEqual(files);
+});
+
+test('a cancelled merge changes no record, also when it has no file to copy', async () => {
+  await toggleTested(technician);
+  const archive = await openBytes(lead, await shareFile(technician));
+  const observer = { signal: AbortSignal.abort() };
+  const merge = lead.store.dispatch(mergeArchive(archive, projectId, { observer }));
+  await expect(merge).rejects.toThrow(CancelledError);
+  expect(getRecords(lead)).toEqual(CREW_RECORDS);
 });
 
 test('a file with only newer times takes no snapshot, and its times decide a later merge', async () => {

@@ -61,6 +61,15 @@ test('dates a change after the one it replaces when the clock has not advanced',
   expect(drops[0]?.fieldUpdatedAt).toEqual({ tested: JUST_AFTER_NOW });
 });
 
+test('dates a stage again when only its date changes', () => {
+  const testedDrop = { ...drop, tested: true };
+  const { drops } = applyEdits(
+    { drops: { put: [testedDrop] } },
+    { drops: { put: [{ ...testedDrop, stageCompletedAt: { tested: NOW } }] } },
+  );
+  expect(drops[0]?.fieldUpdatedAt).toEqual({ tested: JUST_AFTER_NOW });
+});
+
 test('does not update the drops of a renamed IDF', () => {
   const { drops, idfs } = applyEdits({ idfs: { put: [{ ...idf, name: 'MDF' }] } });
   expect(idfs[0]?.fieldUpdatedAt).toEqual({ name: NOW });
