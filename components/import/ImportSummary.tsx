@@ -37,7 +37,13 @@ export function ImportSummary({ headline, figures }: ImportSummaryProps) {
       {/* Focusable, so that a keyboard can scroll a preview that has no control. */}
       <View tabIndex={0} style={styles.figures}>
         {figures.map((figure) => (
-          <View key={figure.singular} accessible role="group" aria-label={getSpokenText(figure)}>
+          <View
+            key={figure.singular}
+            accessible
+            role="group"
+            aria-label={getSpokenText(figure)}
+            style={styles.figure}
+          >
             <AppText variant="title" color="onSummarySurface">
               {formatNumber(figure.count)}
             </AppText>
@@ -52,6 +58,7 @@ export function ImportSummary({ headline, figures }: ImportSummaryProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  figure: { minWidth: '25%' },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
