@@ -13,7 +13,7 @@ export const PIN_STATUS_LABELS: Record<PinStatus, string> = {
 };
 
 /** In dp. A tap this close to a pin selects it. */
-export const PIN_HIT_RADIUS = 32;
+const PIN_HIT_RADIUS = 32;
 
 export type PinnedDrop = Drop & { pin: Pin };
 
