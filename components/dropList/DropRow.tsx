@@ -19,7 +19,7 @@ import { AttentionSwipe } from './AttentionSwipe';
 /** Each function must keep its identity, or every row renders again on each change. */
 export interface DropRowHandlers {
   onOpen: (dropId: string) => void;
-  onSetAttention: (drops: readonly Drop[], isOn: boolean) => void;
+  onSetAttention: (drops: readonly Drop[], isOn: boolean) => Promise<void>;
   onChangeSelection: (action: SelectionAction) => void;
 }
 
@@ -48,7 +48,7 @@ export const DropRow = memo(function DropRow({
 
   function toggleAttention() {
     haptics.playTap();
-    onSetAttention([drop], !drop.attention);
+    void onSetAttention([drop], !drop.attention);
   }
 
   function extendSelection() {

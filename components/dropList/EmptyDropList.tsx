@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
@@ -35,6 +36,12 @@ export function EmptyDropList({ hasDrops, onAdd }: EmptyDropListProps) {
           message="Add one, number a whole range at once, or import the pull sheet."
         >
           <AppButton icon="plus" label="Add drops" disabled={archived} onPress={onAdd} />
+          <AppButton
+            variant="text"
+            label="Import a pull sheet"
+            disabled={archived}
+            onPress={() => router.navigate(`/projects/${projectId}/import`)}
+          />
         </EmptyState>
       )}
     </ScrollView>

@@ -18,9 +18,23 @@ import { Touchable } from '../ui/Touchable';
 import { DeleteDropsDialog } from './DeleteDropsDialog';
 import { MoveDropsFlow, type MoveStep } from './MoveDropsFlow';
 
+/** A smaller selection is saved before a busy state could be read. */
+const SLOW_SAVE_DROP_COUNT = 500;
+
+const ATTENTION_ICONS = {
+  true: 'flag',
+  mixed: 'flag-minus-outline',
+  false: 'flag-outline',
+} as const;
+const OVERRIDE_ICONS = {
+  true: 'check-circle',
+  mixed: 'minus-circle-outline',
+  false: 'check-circle-outline',
+} as const;
+
 interface SelectionBarProps {
   drops: readonly Drop[];
-  onSetAttention: (drops: readonly Drop[], isOn: boolean) => void;
+  onSetAttention: (drops: readonly Drop[], isOn: boolean) => Promise<void>;
   onDeleted: () => void;
 }
 
@@ -32,8 +46,10 @@ export function SelectionBar({ drops, onSetAttention, onDeleted }: SelectionBarP
   const { bottom } = useSafeAreaInsets();
   const [moveStep, setMoveStep] = useState<MoveStep | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
   const disabled = drops.length === 0;
   const subject = formatCount(drops.length, 'drop');
+  const title = isSaving ? `Saving ${subject}…` : `Mark ${subject}`;
   const values: Record<DropFlag, boolean | 'mixed'> = {
     roughPulled: summarizeFlag(drops, 'roughPulled'),
     terminated: summarizeFlag(drops, 'terminated'),
@@ -45,13 +61,18 @@ export function SelectionBar({ drops, onSetAttention, onDeleted }: SelectionBarP
 
   function toggleFlag(flag: DropFlag) {
     const isOn = values[flag] !== true;
-    dispatch(setDropFlag(projectId, collectIds(drops), flag, isOn)).catch(showErrorToast);
+    const commit =
+      flag === 'attention'
+        ? onSetAttention(drops, isOn)
+        : dispatch(setDropFlag(projectId, collectIds(drops), flag, isOn));
+    setIsSaving(drops.length >= SLOW_SAVE_DROP_COUNT);
+    commit.catch(showErrorToast).finally(() => setIsSaving(false));
   }
 
   return (
     <View style={[styles.bar, { paddingBottom: bottom + SPACING.xs }]}>
       <AppText variant="captionStrong" color="onSurfaceVariant" style={styles.title}>
-        {disabled ? 'Tap the drops to mark' : `Mark ${subject}`}
+        {disabled ? 'Tap the drops to mark' : title}
       </AppText>
       <StageButtons values={values} subject={subject} disabled={disabled} onToggle={toggleFlag} />
       <View style={styles.actions}>
@@ -59,16 +80,16 @@ export function SelectionBar({ drops, onSetAttention, onDeleted }: SelectionBarP
           role="checkbox"
           label="Attention"
           aria-checked={values.attention}
-          icon={values.attention === true ? 'flag' : 'flag-outline'}
+          icon={ATTENTION_ICONS[`${values.attention}`]}
           color={values.attention ? 'attention' : 'onSurface'}
           disabled={disabled}
-          onPress={() => onSetAttention(drops, values.attention !== true)}
+          onPress={() => toggleFlag('attention')}
         />
         <BarAction
           role="checkbox"
           label="Complete"
           aria-checked={values.completeOverride}
-          icon={values.completeOverride === true ? 'check-circle' : 'check-circle-outline'}
+          icon={OVERRIDE_ICONS[`${values.completeOverride}`]}
           color={values.completeOverride ? 'success' : 'onSurface'}
           disabled={disabled}
           onPress={() => toggleFlag('completeOverride')}

@@ -24,7 +24,7 @@ export function useAttentionPrompt() {
 
   const setAttention = useCallback(
     (drops: readonly Drop[], isOn: boolean) => {
-      store
+      return store
         .dispatch(setDropFlag(projectId, collectIds(drops), 'attention', isOn))
         .then(() => setPrompt(isOn ? { drops, undoEntry: store.getState().undoEntry } : null))
         .catch(showErrorToast);

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useLayoutEffect, useMemo, useReducer } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import {
   reduceSelection,
@@ -20,6 +20,8 @@ export function useSelection(rows: readonly Drop[]) {
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: isSelecting ? { display: 'none' } : undefined });
+    // The search keyboard would cover the selection bar.
+    if (isSelecting) Keyboard.dismiss();
   }, [navigation, isSelecting]);
 
   useFocusEffect(

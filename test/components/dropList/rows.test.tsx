@@ -108,6 +108,12 @@ test('a project without drops is not shown as a search without matches', async (
   expect(screen.queryByText('No matches')).toBeNull();
 });
 
+test('a project without drops leads to the import with one tap', async () => {
+  await renderDropList([]);
+  await pressButtons('Import a pull sheet');
+  expect(screen).toHavePathname('/projects/project1/import');
+});
+
 test('an archived project disables Add, Select and the stages', async () => {
   await renderDropList(buildTestDrops(1), { projects: [buildTestProject({ archived: true })] });
   expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();

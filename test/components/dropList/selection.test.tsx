@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
@@ -78,6 +78,15 @@ test('a failed commit shows the message, changes no drop and keeps the selection
   expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Rough pull, 3 drops' })).not.toBeChecked();
   expect(await readStoredDrops()).toEqual(drops);
+});
+
+test('a large selection says that it is saving until the commit ends', async () => {
+  await renderDropList(buildTestDrops(500));
+  await selectAllRows();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Tested, 500 drops' }));
+  expect(screen.getByText('Saving 500 drops…')).toBeOnTheScreen();
+  await advanceTimers();
+  expect(screen.getByText('Mark 500 drops')).toBeOnTheScreen();
 });
 
 test('flagging a selection offers one reason for all of it', async () => {
