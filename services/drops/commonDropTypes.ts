@@ -1,7 +1,7 @@
 import type { DropType } from '../models/entities';
 import { findByName } from '../text/names';
 
-export const COMMON_DROP_TYPE_NAMES = [
+const COMMON_DROP_TYPE_NAMES = [
   'Data',
   'Voice',
   'Access point',
