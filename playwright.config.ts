@@ -37,6 +37,7 @@ export default defineConfig({
       testMatch: 'captureScreenshots.ts',
       use: { ...phoneOptions, deviceScaleFactor: Number(process.env.PREVIEW_SCALE ?? 1) },
     },
+    { name: 'timings', testDir: 'dev/bench', testMatch: 'timeScreens.ts', use: phoneOptions },
     { name: 'documents', testDir: 'test/documents', testMatch: '*.spec.ts' },
   ],
   webServer: isDocumentsRun
