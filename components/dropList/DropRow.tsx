@@ -45,6 +45,7 @@ export const DropRow = memo(function DropRow({
   const hint = useDropHint(drop);
   const label = formatCableIds(drop.cableIds);
   const isSelecting = isSelected !== undefined;
+  const role = isSelecting ? 'checkbox' : 'button';
 
   function toggleAttention() {
     haptics.playTap();
@@ -65,7 +66,9 @@ export const DropRow = memo(function DropRow({
     <AttentionSwipe drop={drop} enabled={!isReadOnly && !isSelecting} onSwipe={toggleAttention}>
       <View style={[styles.row, isSelected && styles.selectedRow]}>
         <Touchable
-          role={isSelecting ? 'checkbox' : 'button'}
+          // Remounting ends the long press that changed the role.
+          key={role}
+          role={role}
           label={label}
           aria-checked={isSelected}
           accessibilityHint={hint}

@@ -24,6 +24,13 @@ test('a held range is marked with one tap, and is still marked after a reload', 
   await expect(getCheckbox(page, 'Tested, 1A-003 – 1A-006')).not.toBeChecked();
 });
 
+test('holding the cable IDs of two rows selects the rows between them', async ({ page }) => {
+  await openApp(page, NORTHGATE_URL);
+  await longPress(getRow(page, '1A-001 · 1A-002'));
+  await longPress(getRow(page, '1A-007'));
+  await expect(page.getByText('3 selected')).toBeVisible();
+});
+
 test('neither the Undo line nor a selection moves a row', async ({ page }) => {
   await openApp(page, NORTHGATE_URL);
   const row = getRow(page, '1A-008 · 1A-009');
