@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-
 import type { KeyValueStorage } from '../device/types';
 import { EMPTY_RECORDS, type Records } from '../records/records';
 import { paginate, type Page, type StoredItem } from './pagination';
@@ -15,10 +13,7 @@ import {
   listManifestKeys,
   type Manifest,
 } from './storageFormat';
-
-/** Android writes a value over about 2 MB without an error, and can never read it. */
-const MAX_VALUE_BYTES = 1_000_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+import { assertValueSize, serializePages } from './valueSize';
 
 export class NewerFormatError extends Error {}
 
@@ -122,16 +117,17 @@ export class RecordRepository {
         if (collection?.items !== items) {
           const pages: Required<Page>[] = [];
           for (const page of paginate(items, collection?.pages ?? [])) {
-            const key = page.key ?? getPageKey(writtenKeys.length, revision);
-            if (!page.key) await this.writeJson(key, page.items, writtenKeys);
-            pages.push({ key, items: page.items });
+            if (page.key) pages.push({ key: page.key, items: page.items });
+            else pages.push(...(await this.writePages(page.items, revision, writtenKeys)));
           }
           collection = describeCollection(items, pages);
         }
         collections.set(path, collection);
         manifest.collections[path] = collection.pageKeys;
       }
-      await this.writeJson(getManifestKey(revision), manifest, writtenKeys);
+      const manifestValue = JSON.stringify(manifest);
+      assertValueSize(manifestValue, 'The manifest');
+      await this.writeValue(getManifestKey(revision), manifestValue, writtenKeys);
     } catch (error) {
       // Storage that failed to load keeps its old keys until a commit replaces them.
       await this.removeKeys(this.isLoaded ? this.markUnreferenced(writtenKeys) : writtenKeys);
@@ -184,13 +180,19 @@ export class RecordRepository {
     return JSON.parse(value);
   }
 
-  /** Appends `key` to `writtenKeys` first, because iOS can keep the value of a rejected write. */
-  private async writeJson(key: string, content: unknown, writtenKeys: string[]): Promise<void> {
-    const value = JSON.stringify(content);
-    const mayExceedLimit = value.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES;
-    if (mayExceedLimit && strToU8(value).length > MAX_VALUE_BYTES) {
-      throw new Error(`The value for ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+  /** Writes `items` as one page, or as several when they exceed the size of one value. */
+  private async writePages(items: readonly StoredItem[], revision: number, writtenKeys: string[]) {
+    const pages: Required<Page>[] = [];
+    for (const page of serializePages(items)) {
+      const key = getPageKey(writtenKeys.length, revision);
+      await this.writeValue(key, page.value, writtenKeys);
+      pages.push({ key, items: page.items });
     }
+    return pages;
+  }
+
+  /** Appends `key` to `writtenKeys` first, because iOS can keep the value of a rejected write. */
+  private async writeValue(key: string, value: string, writtenKeys: string[]): Promise<void> {
     writtenKeys.push(key);
     await this.storage.setItem(key, value);
   }

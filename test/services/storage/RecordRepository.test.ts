@@ -15,6 +15,7 @@ import {
   buildTestMediaItem,
   buildTestRecords,
   buildTestTemplate,
+  TEST_CREATED_AT,
   TEST_PROJECT_ID,
 } from '../../support/builders';
 import { readStoredRecords, writeStoredRecords } from '../../support/storedRecords';
@@ -85,7 +86,25 @@ describe('saving', () => {
     expect(getKeyRevision(getManifestKey(storage))).toBe(41);
   });
 
-  test('rejects a page over 1 MB without passing it to storage', async () => {
+  test('splits a page whose photo links pass 1 MB', async () => {
+    const dropIds = Array.from({ length: 400 }, (_, index) => `drop${index}`.padEnd(16, 'x'));
+    const linkUpdatedAt = Object.fromEntries(dropIds.map((id) => [id, TEST_CREATED_AT]));
+    const savedRecords = buildTestRecords({
+      mediaItems: Array.from({ length: 100 }, () => buildTestMediaItem({ dropIds, linkUpdatedAt })),
+    });
+    const { records } = await openRepository(savedRecords);
+    expect(records).toEqual(savedRecords);
+  });
+
+  test('saves an edit of a page that was split', async () => {
+    const { storage, repository, records } = await openRepository(
+      buildTestRecords({ drops: buildTestDrops(100, { notes: '\u0001'.repeat(2000) }) }),
+    );
+    await repository.saveRecords(editDrop(records, 70));
+    expect(await readStoredRecords(storage)).toEqual(editDrop(records, 70));
+  });
+
+  test('rejects a record over 1 MB without passing it to storage', async () => {
     const { storage, repository, records } = await openRepository();
     const setItem = jest.spyOn(storage, 'setItem');
     await expect(
