@@ -9,6 +9,9 @@ const CLOCK_TIME =
   /(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|[-+]\d\d:?\d\d)?/;
 /** A workbook stores a time without a date as a time on one of these days. */
 const EPOCH_DAY = /(1899-12-3[01]|1904-01-01)/;
+/** A year outside this range is a typing error, such as 202 for 2026. */
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2099;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the year, the month and the day. */
@@ -34,8 +37,10 @@ function parseTime(rawText: string, isDayFirst: boolean): TimeSpan | null {
   const [clockText = '', hours, minutes = 0, seconds = 0, meridiem, zone] =
     CLOCK_TIME.exec(text) ?? [];
   const [year, month, day] = parseDate(text.replace(clockText, ' '), isDayFirst);
-  if (year === undefined || !month || !day || year > 9999) return null;
-  const date = new Date(year < 100 ? year + 2000 : year, month - 1, day);
+  if (year === undefined || !month || !day) return null;
+  const fullYear = year < 100 ? year + 2000 : year;
+  if (fullYear < MIN_YEAR || fullYear > MAX_YEAR) return null;
+  const date = new Date(fullYear, month - 1, day);
   if (date.getMonth() !== month - 1 || date.getDate() !== day) return null;
   if (hours === undefined) return { start: date.getTime(), end: date.getTime() + DAY_MS - 1 };
 

@@ -1,7 +1,7 @@
 import { isEmptyChangeSet } from '../../../services/records/changeSet';
 import { buildTestDrop, buildTestIdf, buildTestRecords } from '../../support/builders';
 import { readImportFixture } from '../../support/importFiles';
-import { importPullSheet, importResults } from '../../support/planImports';
+import { IMPORT_CONTEXT, importPullSheet, importResults } from '../../support/planImports';
 
 const HEADER = 'Cable ID,Result,Date';
 const readFixtureLines = (name: string) => [new TextDecoder().decode(readImportFixture(name))];
@@ -188,5 +188,14 @@ describe('an ID in several IDFs', () => {
 
     expect(listSubjects(plan.ambiguousCables)).toEqual(['A1']);
     expect(isEmptyChangeSet(plan.changeSet)).toBe(true);
+  });
+});
+
+describe('a date with a mistyped year', () => {
+  it('is reported, and does not become the Tested date', () => {
+    const { plan, drops } = importResults(singleRecords, [HEADER, 'A1,PASS,3/25/202']);
+
+    expect(plan.warnings).toMatchObject([{ rowNumber: 2 }]);
+    expect(drops).toMatchObject([{ stageCompletedAt: { tested: IMPORT_CONTEXT.now } }]);
   });
 });
