@@ -45,9 +45,9 @@ export function expandRange(text: string): string[] | null {
   return expandEnds(ends[0], ends[1]);
 }
 
-/** True for text such as `D1-D4` or `D1 D2`, which can be one ID or several. */
+/** True for text such as `D1-D4`, `D1/D2` or `D1 D2`, which can be one ID or several. */
 export function isPossibleRange(text: string): boolean {
   if (/\d (–|to|thru|through) \S*\d/i.test(text)) return true;
-  const [, firstId, , lastId] = /^((\S*[^\d\s])\d+)[- ](\2\d+)(?: |$)/.exec(text) ?? [];
+  const [, firstId, , lastId] = /^((\S*[^\d\s])\d+)[- /&+](\2\d+)(?: |$)/.exec(text) ?? [];
   return expandEnds(firstId, lastId) !== null || /\dA-[B-D]$/.test(text);
 }

@@ -57,7 +57,7 @@ describe('cable ID cells', () => {
     });
   });
 
-  it.each(['D1-D4', 'D1 D2', '214A-D'])(
+  it.each(['D1-D4', 'D1 D2', 'D1/D2', 'D1&D2', '214A-D'])(
     'keeps %s as one ID and reports that it could be several',
     async (text) => {
       expect(await importLines('Jack,Room', `${text},1`)).toMatchObject({
