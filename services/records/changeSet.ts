@@ -19,7 +19,7 @@ export type ChangeSet = {
   [Name in keyof CollectionTypes]?: CollectionChange<CollectionTypes[Name]>;
 };
 
-export function listChangedItems<Item>(change: CollectionChange<Item> | undefined): Item[] {
+function listChangedItems<Item>(change: CollectionChange<Item> | undefined): Item[] {
   return [...(change?.put ?? []), ...(change?.remove ?? [])];
 }
 

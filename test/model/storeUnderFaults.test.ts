@@ -3,17 +3,10 @@ import { UserError } from '../../services/models/errors';
 import { RecordRepository } from '../../services/storage/RecordRepository';
 import { flattenRecords } from '../../services/storage/storageFormat';
 import { createTestStore } from '../support/createTestStore';
+import { createRandomSource } from '../support/randomSource';
 import { createRandomAction } from './userActions';
 
 const ACTIONS_PER_SEED = 500;
-
-function createRandomSource(seed) {
-  let state = seed;
-  return (bound) => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return Math.floor((state / 2 ** 32) * bound);
-  };
-}
 
 function serializeRecords(records) {
   return JSON.stringify(

@@ -1,3 +1,5 @@
+import { unparse } from 'papaparse';
+
 import { createBulkDrops } from '../../contexts/store/bulkThunks';
 import { undoEdit } from '../../contexts/store/commit';
 import { deleteDrops, moveDrops, setDropFlag, toggleStage } from '../../contexts/store/dropThunks';
@@ -24,12 +26,13 @@ import { getProjectContents } from '../../services/records/records';
 import { buildFakeImage } from '../fakes/FakeImageProcessor';
 
 const MAX_PROJECT_COUNT = 3;
+const PLAIN_NAMES = Array.from({ length: 8 }, (_, index) => `Name ${index}`);
 
 /**
  * Returns the thunk of one random user action on the current `state`. Names and cable IDs come from
  * small sets, and an empty collection yields an unknown ID, so that many actions are refused.
  */
-export function createRandomAction(state, services, getRandomInteger) {
+export function createRandomAction(state, services, getRandomInteger, names = PLAIN_NAMES) {
   const pickItem = (items) => items[getRandomInteger(items.length)];
   const pickId = (items) => (items.length > 0 ? pickItem(items).id : 'unknown');
   const pickIdOrNull = (items) => pickItem([null, ...items.map(({ id }) => id)]);
@@ -38,7 +41,7 @@ export function createRandomAction(state, services, getRandomInteger) {
   const { groups, projects, dropTypes } = state.records;
   const projectId = pickId(projects);
   const { drops, idfs, mediaItems } = getProjectContents(state.records, projectId);
-  const name = `Name ${getRandomInteger(8)}`;
+  const name = pickItem(names);
   const dropId = pickId(drops);
   const dropIds = new Set(drops.filter(() => getRandomInteger(4) === 0).map(({ id }) => id));
   const mediaKey = { projectId, id: pickId(mediaItems) };
@@ -77,8 +80,13 @@ export function createRandomAction(state, services, getRandomInteger) {
       }),
     () =>
       saveTemplate({ name, size: 2, dropTypeId: assignment.dropTypeId, defaultFlags: NO_STAGES }),
-    () => createDrop(projectId, { ...DEFAULT_DROP_VALUES, ...assignment, cableIds }),
-    () => updateDrop(projectId, dropId, { ...assignment, cableIds, notes: name }),
+    () =>
+      createDrop(projectId, {
+        ...DEFAULT_DROP_VALUES,
+        ...assignment,
+        cableIds: [...cableIds, name],
+      }),
+    () => updateDrop(projectId, dropId, { ...assignment, cableIds, location: name, notes: name }),
     () =>
       createBulkDrops(
         projectId,
@@ -86,11 +94,12 @@ export function createRandomAction(state, services, getRandomInteger) {
         { skipsConflicts },
       ),
     () => {
-      const sheets = readTextSheets(
-        `Cable ID,IDF,Type,Location\n${cableIds[0]},${name},${name},Lab`,
-      );
+      const text = unparse([
+        ['Cable ID', 'IDF', 'Type', 'Location', 'Notes'],
+        [cableIds[0], name, name, 'Lab', name],
+      ]);
       return commitImport(projectId, (records, context) =>
-        planWithDefaults(records, projectId, sheets, context),
+        planWithDefaults(records, projectId, readTextSheets(text), context),
       );
     },
     () => toggleStage(projectId, dropId, pickItem(STAGES)),
