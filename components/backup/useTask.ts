@@ -13,12 +13,15 @@ export function useTask() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  // Whole percents, so that a long task renders its screen at most 100 times.
+  const onProgress = (nextFraction: number) => setFraction(Math.floor(nextFraction * 100) / 100);
+
   function runTask(action: (observer: TaskObserver) => Promise<unknown>): void {
     runAction(async () => {
       controllerRef.current = new AbortController();
       setFraction(0);
       try {
-        await action({ onProgress: setFraction, signal: controllerRef.current.signal });
+        await action({ onProgress, signal: controllerRef.current.signal });
       } catch (error) {
         if (!(error instanceof CancelledError)) throw error;
       }

@@ -1,4 +1,4 @@
-const YIELD_INTERVAL_MS = 50;
+const YIELD_INTERVAL_MS = 100;
 
 /** How the caller follows and cancels long work. */
 export interface TaskObserver {
