@@ -23,13 +23,13 @@ export default function SettingsRoute() {
           icon="shape-outline"
           title="Drop types"
           description={formatCount(dropTypes.length, 'type')}
-          onPress={() => router.push('/settings/drop-types')}
+          onPress={() => router.navigate('/settings/drop-types')}
         />
         <LinkRow
           icon="content-copy"
           title="Templates"
           description={formatCount(templates.length, 'template')}
-          onPress={() => router.push('/settings/templates')}
+          onPress={() => router.navigate('/settings/templates')}
         />
       </ListCard>
       <BackupSection />

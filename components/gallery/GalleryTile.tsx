@@ -27,7 +27,7 @@ export function GalleryTile({ item, kindFilter }: GalleryTileProps) {
       item={item}
       detail={isPlan ? MEDIA_KIND_LABELS[item.kind] : undefined}
       accessibilityHint={countLabel}
-      onPress={() => router.push(kindFilter ? `${href}?kind=${kindFilter}` : href)}
+      onPress={() => router.navigate(kindFilter ? `${href}?kind=${kindFilter}` : href)}
     >
       {countLabel && (
         <View style={styles.badge}>

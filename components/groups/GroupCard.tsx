@@ -22,7 +22,7 @@ export function GroupCard({ group }: { group: ProjectGroup }) {
       title={group.name}
       subtitle={describeMembers(projects)}
       stats={stats}
-      onPress={() => router.push(`/groups/${group.id}`)}
+      onPress={() => router.navigate(`/groups/${group.id}`)}
     />
   );
 }

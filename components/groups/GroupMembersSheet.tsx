@@ -41,7 +41,7 @@ export function GroupMembersSheet({
 
   function openNewProject() {
     onDismiss();
-    router.push(`/new-project?groupId=${groupId}`);
+    router.navigate(`/new-project?groupId=${groupId}`);
   }
 
   return (

@@ -27,7 +27,7 @@ export function GroupMenu({ group, projectCount }: { group: ProjectGroup; projec
       <IconButton
         icon="tray-arrow-up"
         label="Export group workbook"
-        onPress={() => router.push(`/groups/${group.id}/export`)}
+        onPress={() => router.navigate(`/groups/${group.id}/export`)}
       />
       <IconButton icon="dots-vertical" label="Group menu" onPress={() => setOverlay('menu')} />
       {overlay === 'menu' && (

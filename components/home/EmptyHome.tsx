@@ -13,11 +13,15 @@ export function EmptyHome() {
       footerVariant="plain"
       footer={
         <>
-          <AppButton icon="plus" label="New project" onPress={() => router.push('/new-project')} />
+          <AppButton
+            icon="plus"
+            label="New project"
+            onPress={() => router.navigate('/new-project')}
+          />
           <AppButton
             variant="text"
             label="Restore a backup"
-            onPress={() => router.push('/restore')}
+            onPress={() => router.navigate('/restore')}
           />
         </>
       }

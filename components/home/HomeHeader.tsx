@@ -24,10 +24,14 @@ export function HomeHeader() {
         label="New group"
         onPress={() => setIsCreatingGroup(true)}
       />
-      <IconButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
+      <IconButton
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => router.navigate('/settings')}
+      />
       {isCreatingGroup && (
         <NewGroupSheet
-          onCreate={(groupId) => router.push(`/groups/${groupId}`)}
+          onCreate={(groupId) => router.navigate(`/groups/${groupId}`)}
           onDismiss={() => setIsCreatingGroup(false)}
         />
       )}

@@ -18,7 +18,7 @@ export function HomeScreen() {
   const [searchText, setSearchText] = useState('');
   const deferredText = useDeferredValue(searchText.trim());
   return (
-    <Screen layout="fill" header={<HomeHeader />}>
+    <Screen layout="fill" avoidsKeyboard header={<HomeHeader />}>
       <SearchField
         label="Search all projects"
         placeholder="Find a project or cable ID"
@@ -45,7 +45,7 @@ export function HomeScreen() {
             <AppButton
               icon="plus"
               label="New project"
-              onPress={() => router.push('/new-project')}
+              onPress={() => router.navigate('/new-project')}
             />
           </View>
         </>

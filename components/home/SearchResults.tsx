@@ -44,7 +44,7 @@ function DropResult({ drop }: { drop: Drop }) {
       <Touchable
         label={formatCableIds(drop.cableIds)}
         accessibilityHint={useDropHint(drop)}
-        onPress={() => router.push(`/projects/${drop.projectId}/drop/${drop.id}`)}
+        onPress={() => router.navigate(`/projects/${drop.projectId}/drop/${drop.id}`)}
         style={styles.drop}
       >
         <DropHeading drop={drop} />

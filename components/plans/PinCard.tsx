@@ -59,7 +59,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
       icon: 'image-multiple-outline',
       title: `View ${photoLabel}`,
       onPress: () =>
-        router.push(`/projects/${projectId}/media/${latestPhoto.id}?dropId=${drop.id}`),
+        router.navigate(`/projects/${projectId}/media/${latestPhoto.id}?dropId=${drop.id}`),
     });
   }
 
@@ -76,7 +76,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
         <IconButton
           icon={archived ? 'eye-outline' : 'pencil-outline'}
           label={`${archived ? 'View' : 'Edit'} ${cableLabel}`}
-          onPress={() => router.push(`/projects/${projectId}/drop/${drop.id}`)}
+          onPress={() => router.navigate(`/projects/${projectId}/drop/${drop.id}`)}
         />
       </ScrollView>
       <View style={styles.stages}>

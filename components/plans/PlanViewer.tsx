@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
@@ -59,18 +58,6 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
   const selectPin = useCallback((dropId?: string) => setMode({ name: 'select', dropId }), []);
   const startPlacing = () => setMode({ name: 'place', queue: createPinQueue(drops, plan.id) });
   const stopPlacing = () => selectPin(selectedId);
-
-  // Android's back button leaves the mode before it leaves the plan.
-  useFocusEffect(
-    useCallback(() => {
-      if (!isPlacing) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        selectPin(selectedId);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isPlacing, selectPin, selectedId]),
-  );
 
   function showPin(dropId: string) {
     const drop = findById(pinnedDrops, dropId);

@@ -16,19 +16,19 @@ export function FirstDropsCard() {
           icon="file-table-outline"
           title="Import a pull sheet"
           description="Excel, CSV or pasted rows"
-          onPress={() => router.push(`/projects/${id}/import`)}
+          onPress={() => router.navigate(`/projects/${id}/import`)}
         />
         <LinkRow
           icon="format-list-numbered"
           title="Bulk create"
           description="A numbered range of cable IDs"
-          onPress={() => router.push(`/projects/${id}/bulk`)}
+          onPress={() => router.navigate(`/projects/${id}/bulk`)}
         />
         <LinkRow
           icon="plus"
           title="Single drop"
           description="One to four cables"
-          onPress={() => router.push(`/projects/${id}/drop/new`)}
+          onPress={() => router.navigate(`/projects/${id}/drop/new`)}
         />
       </ListCard>
     </>

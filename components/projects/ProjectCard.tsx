@@ -13,7 +13,7 @@ export function ProjectCard({ project }: { project: Project }) {
       subtitle={project.client}
       stats={stats}
       isArchived={project.archived}
-      onPress={() => router.push(`/projects/${project.id}`)}
+      onPress={() => router.navigate(`/projects/${project.id}`)}
     />
   );
 }

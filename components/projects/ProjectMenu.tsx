@@ -29,20 +29,20 @@ export function ProjectMenu() {
       icon: 'pencil-outline',
       title: 'Edit project',
       disabled: archived,
-      onPress: () => router.push(`/projects/${id}/edit`),
+      onPress: () => router.navigate(`/projects/${id}/edit`),
     },
     { icon: 'folder-move-outline', title: 'Move to a group', onPress: () => setOverlay('group') },
     {
       icon: 'share-variant-outline',
       title: 'Share project',
       description: 'One file for a teammate or as a backup',
-      onPress: () => router.push(`/projects/${id}/share`),
+      onPress: () => router.navigate(`/projects/${id}/share`),
     },
     {
       icon: 'call-merge',
       title: 'Merge from a file',
       description: 'Bring in a teammate’s progress',
-      onPress: () => router.push(`/projects/${id}/merge`),
+      onPress: () => router.navigate(`/projects/${id}/merge`),
     },
     {
       icon: archived ? 'archive-arrow-up-outline' : 'archive-outline',

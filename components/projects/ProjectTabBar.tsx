@@ -28,36 +28,34 @@ export function ProjectTabBar({ state, descriptors, navigation, insets }: Bottom
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
-          ({ routeName, label, icon }) => {
-            const isActive = routeName === activeRoute.name;
-            const color = isActive ? 'onPrimaryContainer' : 'onSurfaceVariant';
-            return (
-              <Touchable
-                key={routeName}
-                role="tab"
-                label={label}
-                aria-selected={isActive}
-                onPress={() => navigation.navigate(routeName, activeRoute.params)}
-                style={styles.tab}
+        {TABS.map(({ routeName, label, icon }) => {
+          const isActive = routeName === activeRoute.name;
+          const color = isActive ? 'onPrimaryContainer' : 'onSurfaceVariant';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              label={label}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(routeName, activeRoute.params)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+                <Icon name={icon} color={color} />
+              </View>
+              <AppText
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={isActive && styles.activeLabel}
               >
-                <View style={[styles.indicator, isActive && styles.activeIndicator]}>
-                  <Icon name={icon} color={color} />
-                </View>
-                <AppText
-                  variant="label"
-                  color={color}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                  style={isActive && styles.activeLabel}
-                >
-                  {label}
-                </AppText>
-              </Touchable>
-            );
-          },
-        )}
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
       </View>
     </View>
   );

@@ -1,7 +1,8 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { AppText } from './AppText';
+import { AppText, CompactTextScale } from './AppText';
 import type { ColorName } from './colors';
 import { Icon, type IconName } from './Icon';
 import { DISABLED_OPACITY, RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
@@ -69,7 +70,20 @@ export function AppButton({
   );
 }
 
+/** Buttons side by side. */
+export function ButtonRow({
+  children,
+  style,
+}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+  return (
+    <View style={[styles.row, style]}>
+      <CompactTextScale>{children}</CompactTextScale>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
   button: {
     minHeight: 56,
     flexDirection: 'row',

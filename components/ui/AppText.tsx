@@ -1,7 +1,15 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from './colors';
-import { TEXT_STYLES, useColors } from './theme';
+import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES, useColors } from './theme';
+
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+/** Limits the system's text size for `children`, which share a row and cannot wrap. */
+export function CompactTextScale({ children }: PropsWithChildren) {
+  return <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -15,5 +23,17 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
-  return <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const { fontFamily, fontSize } = TEXT_STYLES[variant];
+  // With a lineHeight, iOS shrinks fitted text to 4 points whenever its frame is rounded down.
+  const textStyle = textProps.adjustsFontSizeToFit
+    ? { fontFamily, fontSize }
+    : TEXT_STYLES[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+      style={[textStyle, { color: colors[color] }, style]}
+    />
+  );
 }

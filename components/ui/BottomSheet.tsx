@@ -1,12 +1,13 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { Animated, Easing, Keyboard, ScrollView, View } from 'react-native';
+import { Animated, Easing, ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING } from './theme';
+import { Overlay, useOverlayBounds } from './Overlay';
+import { createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING } from './theme';
 
 interface BottomSheetProps {
   title: string;
@@ -15,6 +16,7 @@ interface BottomSheetProps {
   layout?: 'rows' | 'form' | 'fill';
 }
 
+const TOP_MARGIN = 48;
 const ENTRY_DISTANCE = 160;
 const ENTRY_DURATION_MS = 180;
 
@@ -23,11 +25,10 @@ const ENTRY_DURATION_MS = 180;
  * because a portal delivers props late and a controlled input would repeat characters.
  */
 export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <Overlay>
       <SheetModal {...props} />
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -39,6 +40,7 @@ function SheetModal({
 }: PropsWithChildren<BottomSheetProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bounds = useOverlayBounds();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const [translateY] = useState(() => new Animated.Value(ENTRY_DISTANCE));
 
@@ -53,20 +55,24 @@ function SheetModal({
   }, [translateY]);
 
   const isFullHeight = layout === 'fill';
+  const maxHeight = bounds.height + insets.bottom - TOP_MARGIN;
   return (
     <Modal
       visible
       onDismiss={onDismiss}
       overlayAccessibilityLabel="Dismiss"
       style={styles.modal}
-      contentContainerStyle={[styles.container, isFullHeight && styles.fullHeight]}
+      contentContainerStyle={[
+        styles.container,
+        { width: Math.min(bounds.width, MAX_CONTENT_WIDTH) },
+      ]}
     >
       <Animated.View
         role="dialog"
         aria-label={title}
         style={[
           styles.sheet,
-          isFullHeight && styles.fullHeight,
+          isFullHeight ? { height: maxHeight } : { maxHeight },
           { paddingBottom: Math.max(keyboardHeight, insets.bottom), transform: [{ translateY }] },
         ]}
       >
@@ -97,11 +103,9 @@ function SheetModal({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 48 },
-  container: { ...CONTENT_COLUMN, maxHeight: '100%', shadowOpacity: 0 },
-  fullHeight: { flex: 1 },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  container: { alignSelf: 'center', shadowOpacity: 0 },
   sheet: {
-    flexShrink: 1,
     borderTopLeftRadius: RADIUS.summary,
     borderTopRightRadius: RADIUS.summary,
     backgroundColor: colors.surface,

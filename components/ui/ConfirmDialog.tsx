@@ -1,12 +1,15 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { ErrorNotice } from './Notice';
+import { Overlay, useOverlayBounds } from './Overlay';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { useAsyncAction } from './useAsyncAction';
+
+const MAX_WIDTH = 420;
 
 interface ConfirmDialogProps {
   title: string;
@@ -33,11 +36,18 @@ export function ConfirmDialog({
 }: PropsWithChildren<ConfirmDialogProps>) {
   const styles = useStyles();
   const { runAction, isPending, errorMessage } = useAsyncAction();
-  useEffect(() => Keyboard.dismiss(), []);
+  const bounds = useOverlayBounds();
+  const width = Math.min(bounds.width - 2 * SPACING.xl, MAX_WIDTH);
+  const maxHeight = bounds.height - 2 * SPACING.xl;
   return (
-    <Portal>
-      <Dialog visible dismissable={!isPending} onDismiss={onDismiss} style={styles.dialog}>
-        <View role="alertdialog" aria-label={title} style={styles.body}>
+    <Overlay>
+      <Dialog
+        visible
+        dismissable={!isPending}
+        onDismiss={onDismiss}
+        style={[styles.dialog, { width }]}
+      >
+        <View role="alertdialog" aria-label={title} style={[styles.body, { maxHeight }]}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
               {title}
@@ -65,22 +75,20 @@ export function ConfirmDialog({
           </ScrollView>
         </View>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '88%',
+
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: RADIUS.summary,
     backgroundColor: colors.surface,
   },
-  body: { flexShrink: 1, marginTop: 0 },
+  body: { marginTop: 0 },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
   actions: { gap: SPACING.xs, marginTop: SPACING.sm },
 }));

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -26,6 +27,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<Omit<FieldProps, 'label'> & { isFocused?: boolean }>) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={style}>
       <View style={[styles.surface, disabled && styles.disabledSurface]}>

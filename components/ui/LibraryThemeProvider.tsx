@@ -11,6 +11,7 @@ import {
 
 import { useThemeName } from '../../contexts/ThemeContext';
 import type { Colors } from './colors';
+import { OverlayBackground } from './Overlay';
 import { FONTS, useColors } from './theme';
 
 function buildPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
@@ -57,7 +58,9 @@ export function LibraryThemeProvider({ children }: PropsWithChildren) {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme}>
+        <OverlayBackground>{children}</OverlayBackground>
+      </PaperProvider>
     </NavigationThemeProvider>
   );
 }

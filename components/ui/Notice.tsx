@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { TONES, type Tone } from './colors';
 import { Icon, type IconName } from './Icon';
 import { RADIUS, SPACING, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -23,7 +24,7 @@ interface NoticeProps {
   action?: ReactNode;
 }
 
-/** An inline message. Screen readers announce one with the `error` tone when it appears. */
+/** An inline message. */
 export function Notice({ tone, icon = DEFAULT_ICONS[tone], children, action }: NoticeProps) {
   const { background, foreground } = TONES[tone];
   return (
@@ -51,8 +52,9 @@ export function Notice({ tone, icon = DEFAULT_ICONS[tone], children, action }: N
   );
 }
 
-/** Renders nothing without a `message`. */
+/** Renders nothing without a `message`. Screen readers announce it when it appears. */
 export function ErrorNotice({ message }: { message: string | null }) {
+  useAnnouncement(message);
   return message ? <Notice tone="error">{message}</Notice> : null;
 }
 

@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, createThemedStyles, SPACING } from './theme';
@@ -17,6 +21,8 @@ interface ScreenProps {
    * or a viewer; without a footer they then add `useBottomInset()` themselves.
    */
   layout?: 'scroll' | 'fill';
+  /** Ends a `fill` layout above the keyboard, for a list under a search field. */
+  avoidsKeyboard?: boolean;
 }
 
 /** The height of the system area below the screen. A tab bar takes it over. */
@@ -31,6 +37,7 @@ export function Screen({
   footer,
   footerVariant = 'raised',
   layout = 'scroll',
+  avoidsKeyboard = false,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
@@ -38,7 +45,11 @@ export function Screen({
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <View style={CONTENT_COLUMN}>{header}</View>
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
@@ -70,7 +81,7 @@ export function Screen({
           </View>
         </KeyboardStickyView>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

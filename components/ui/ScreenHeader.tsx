@@ -1,16 +1,23 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, CompactTextScale } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigation';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from './theme';
+import { SPACING } from './theme';
+import { useAndroidBack } from './useAndroidBack';
+
+const NAVIGATION_BUTTONS = {
+  back: { icon: 'arrow-left', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
 
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string | null;
   /** A form closes; any other screen goes back. */
   navigation?: 'back' | 'close';
+  /** Leaves a step or a mode instead of the screen. Android's back button calls it too. */
   onNavigate?: () => void;
 }
 
@@ -19,37 +26,26 @@ export function ScreenHeader({
   title,
   subtitle,
   navigation = 'back',
-  onNavigate = navigateBack,
+  onNavigate,
   children,
 }: PropsWithChildren<ScreenHeaderProps>) {
+  useAndroidBack(onNavigate);
   return (
     <View style={styles.header}>
-      {navigation === 'back' ? (
-        <IconButton icon="arrow-left" label="Back" onPress={onNavigate} />
-      ) : (
-        <IconButton icon="close" label="Close" onPress={onNavigate} />
-      )}
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText
-            variant="secondary"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {subtitle}
+      <CompactTextScale>
+        <IconButton {...NAVIGATION_BUTTONS[navigation]} onPress={onNavigate ?? navigateBack} />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {title}
           </AppText>
-        )}
-      </View>
-      {children}
+          {!!subtitle && (
+            <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </CompactTextScale>
     </View>
   );
 }

@@ -28,7 +28,10 @@ export function Touchable({
       aria-label={label}
       rippleColor={ripple}
       underlayColor={ripple}
+      // Clips the ripple to the corners.
       borderless
+      // Below Android 9, Paper's own borderless ripple erases the control's background.
+      background={{ color: ripple, foreground: true }}
     >
       <>{children}</>
     </TouchableRipple>

@@ -12,8 +12,14 @@ export const FLOATING_SHADOW = '0 4px 12px rgba(10, 15, 24, 0.3)';
 /** Labels that share a row with others, such as tabs and stage buttons, grow by at most this. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+export const MAX_CONTENT_WIDTH = 720;
+
 /** Centers content on a tablet. */
-export const CONTENT_COLUMN: ViewStyle = { width: '100%', maxWidth: 720, alignSelf: 'center' };
+export const CONTENT_COLUMN: ViewStyle = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+};
 
 export const FONTS = {
   regular: 'IBMPlexSans_400Regular',

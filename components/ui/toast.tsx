@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -53,10 +54,22 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  const styles = useStyles();
+  // The library avoids the keyboard only on iOS, and there it covers the docked button.
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }} style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  host: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   toast: {
     maxWidth: 480,
     flexDirection: 'row',

@@ -86,7 +86,7 @@ export function PhotoViewer({ photo, pager, actions }: PhotoViewerProps) {
               key={id}
               label={formatCableIds(cableIds)}
               trailingIcon="chevron-right"
-              onPress={() => router.push(`/projects/${projectId}/drop/${id}`)}
+              onPress={() => router.navigate(`/projects/${projectId}/drop/${id}`)}
             />
           ))}
         </ChipRow>

@@ -1,5 +1,4 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { Portal } from 'react-native-paper';
 
 import { NotFoundScreen } from '../../../components/ui/NotFoundScreen';
 import { useLastDefined } from '../../../components/ui/useLastDefined';
@@ -13,12 +12,10 @@ export default function ProjectLayout() {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useLastDefined(useAppSelector((state) => selectProject(state, projectId)));
   if (!project) return <NotFoundScreen noun="Project" />;
-  // Sheets and dialogs render in this portal host, so that they can call useProject.
+
   return (
     <ProjectProvider value={project}>
-      <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }} />
-      </Portal.Host>
+      <Stack screenOptions={{ headerShown: false }} />
     </ProjectProvider>
   );
 }

@@ -21,7 +21,7 @@ export default function TemplatesRoute() {
         <AppButton
           icon="plus"
           label="New template"
-          onPress={() => router.push('/settings/templates/new')}
+          onPress={() => router.navigate('/settings/templates/new')}
         />
       }
     >
@@ -38,7 +38,7 @@ export default function TemplatesRoute() {
               key={template.id}
               title={template.name}
               description={describeTemplate(template, dropTypes)}
-              onPress={() => router.push(`/settings/templates/${template.id}`)}
+              onPress={() => router.navigate(`/settings/templates/${template.id}`)}
             />
           ))}
         </ListCard>
