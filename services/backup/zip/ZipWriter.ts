@@ -1,6 +1,7 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
 
 import type { FileReader, FileWriter } from '../../device/types';
+import { ZIP_ENTRY_TIME } from '../../files/zipEntryTime';
 import { readInChunks } from '../fileAccess';
 import type { ProgressReporter } from '../../tasks/progress';
 
@@ -16,7 +17,7 @@ export class ZipWriter {
 
   async addJson(path: string, content: unknown): Promise<void> {
     const entry = new ZipDeflate(path, { level: 1 });
-    this.zip.add(entry);
+    this.addEntry(entry);
     entry.push(strToU8(JSON.stringify(content)), true);
     await this.flush();
   }
@@ -24,7 +25,7 @@ export class ZipWriter {
   /** Stores the file without compression, which would gain nothing on an image. */
   async addFile(path: string, reader: FileReader, reportBytes: ProgressReporter): Promise<void> {
     const entry = new ZipPassThrough(path);
-    this.zip.add(entry);
+    this.addEntry(entry);
     await readInChunks(reader, { offset: 0, length: reader.size }, async (chunk) => {
       entry.push(chunk);
       await this.flush();
@@ -37,6 +38,11 @@ export class ZipWriter {
   async finish(): Promise<void> {
     this.zip.end();
     await this.flush();
+  }
+
+  private addEntry(entry: ZipInputFile): void {
+    entry.mtime = ZIP_ENTRY_TIME;
+    this.zip.add(entry);
   }
 
   private async flush(): Promise<void> {

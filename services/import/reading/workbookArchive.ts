@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { ZIP_ENTRY_TIME } from '../../files/zipEntryTime';
 import { UserError } from '../../models/errors';
 
 const MAX_UNPACKED_MEGABYTES = 8;
@@ -62,5 +63,5 @@ export function extractCellValueParts(bytes: Uint8Array): Uint8Array {
   }
   Object.values(parts).forEach(assertMergedCellCount);
   parts[WORKBOOK_PART] = strToU8(strFromU8(workbookPart).replace(DEFINED_NAMES, ''));
-  return zipSync(parts, { level: 0 });
+  return zipSync(parts, { level: 0, mtime: ZIP_ENTRY_TIME });
 }
