@@ -1,11 +1,12 @@
 import { BACKUP_STATUS_PREFERENCE, type BackupStatus } from '../../services/backup/backupStatus';
-import type { TaskObserver } from '../../services/tasks/progress';
 import { extractProjectRecords } from '../../services/backup/projectRecords';
 import { shareArchive, type SharedArchive } from '../../services/backup/shareArchive';
 import { saveAutomaticSnapshot } from '../../services/backup/snapshots';
 import { listMediaItems } from '../../services/backup/summary';
+import { getSharedPath } from '../../services/media/mediaKinds';
 import { APP_NAME } from '../../services/models/labels';
 import { requireById, type Records } from '../../services/records/records';
+import type { TaskObserver } from '../../services/tasks/progress';
 import type { AppThunk } from './createStore';
 import { selectPreference, setPreference } from './preferences';
 import type { RootState } from './reducers';
@@ -81,6 +82,7 @@ export function shareProject(
     const mediaItems = listMediaItems(records).filter((item) =>
       item.kind === 'photo' ? includesPhotos : includesPlans,
     );
-    return shareArchive(services, { name }, { records, mediaItems }, observer);
+    const substitutePaths = new Map(mediaItems.map((item) => [item.filePath, getSharedPath(item)]));
+    return shareArchive(services, { name }, { records, mediaItems, substitutePaths }, observer);
   };
 }

@@ -1,11 +1,10 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createStableQuery, type DropQuery, type DropSource } from '../../services/drops/dropList';
+import { formatDropDetails } from '../../services/drops/dropNames';
 import { getDuplicateIds } from '../../services/drops/duplicates';
 import type { Drop, MediaItem } from '../../services/models/entities';
-import { NO_IDF_LABEL, NO_TYPE_LABEL } from '../../services/models/labels';
 import { getChangedProjectIds } from '../../services/records/changeSet';
-import { findById } from '../../services/records/records';
 import type { RootState } from './reducers';
 import { selectDrops, selectDropTypes, selectIdfs, selectMediaItems } from './selectors';
 
@@ -34,15 +33,8 @@ export const selectIsDuplicate = (state: RootState, drop: Drop) =>
 export const selectHasPhoto = (state: RootState, drop: Drop) =>
   getLinkedDropIds(selectMediaItems(state, drop.projectId)).has(drop.id);
 
-/** Gives `Data · IDF-2 · Room 204`. */
 export const selectDropDescription = (state: RootState, drop: Drop) =>
-  [
-    findById(state.records.dropTypes, drop.dropTypeId)?.name ?? NO_TYPE_LABEL,
-    findById(selectIdfs(state, drop.projectId), drop.idfId)?.name ?? NO_IDF_LABEL,
-    drop.location,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  formatDropDetails(state.records, drop);
 
 /** Null when the last change was made in another project. */
 export const selectUndoEntry = ({ undoEntry }: RootState, projectId: string) =>

@@ -1,10 +1,11 @@
 import { addAttentionReason, type AttentionReason } from '../../services/drops/attentionReasons';
 import { describeDrops } from '../../services/drops/cableIds';
+import { getDropTypeName, getIdfName } from '../../services/drops/dropNames';
+import { assertDropReferences } from '../../services/drops/dropReferences';
 import { applyDropValues } from '../../services/drops/dropValues';
 import { findMoveConflicts, isAtTarget, type MoveTarget } from '../../services/drops/duplicates';
-import type { DropFlag } from '../../services/drops/selection';
-import type { Drop, Stage, Timestamp } from '../../services/models/entities';
-import { NO_IDF_LABEL, NO_TYPE_LABEL, STAGE_LABELS } from '../../services/models/labels';
+import type { Drop, DropFlag, Stage, Timestamp } from '../../services/models/entities';
+import { STAGE_LABELS } from '../../services/models/labels';
 import { getProjectContents, requireById, type Records } from '../../services/records/records';
 import { formatNumber } from '../../services/text/format';
 import { commitEdit, type Edit } from './commit';
@@ -67,16 +68,6 @@ export function addReasonToDrops(
   });
 }
 
-function requireTargetName(records: Records, projectId: string, target: MoveTarget): string {
-  if ('idfId' in target) {
-    const { idfs } = getProjectContents(records, projectId);
-    return target.idfId === null ? NO_IDF_LABEL : requireById(idfs, target.idfId, 'IDF').name;
-  }
-  return target.dropTypeId === null
-    ? NO_TYPE_LABEL
-    : requireById(records.dropTypes, target.dropTypeId, 'type').name;
-}
-
 /** With `skipsConflicts`, the drops that would become duplicates at `target` stay unchanged. */
 export function moveDrops(
   projectId: string,
@@ -85,8 +76,8 @@ export function moveDrops(
   { skipsConflicts }: { skipsConflicts: boolean },
 ): AppThunk<Edit> {
   return commitEdit((records) => {
-    const targetName = requireTargetName(records, projectId, target);
-    const { drops } = getProjectContents(records, projectId);
+    assertDropReferences(records, projectId, { idfId: null, dropTypeId: null, ...target });
+    const { drops, idfs } = getProjectContents(records, projectId);
     const selectedDrops = findDrops(records, projectId, dropIds);
     const skippedDrops = new Set(
       skipsConflicts ? findMoveConflicts(drops, selectedDrops, target) : [],
@@ -94,6 +85,10 @@ export function moveDrops(
     const put = selectedDrops
       .filter((drop) => !skippedDrops.has(drop) && !isAtTarget(drop, target))
       .map((drop) => ({ ...drop, ...target }));
+    const targetName =
+      'idfId' in target
+        ? getIdfName(idfs, target.idfId)
+        : getDropTypeName(records.dropTypes, target.dropTypeId);
     const verb = 'idfId' in target ? 'Moved' : 'Changed';
     const skipNote = skippedDrops.size > 0 ? `, skipped ${formatNumber(skippedDrops.size)}` : '';
     return {

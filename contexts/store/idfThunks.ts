@@ -1,4 +1,4 @@
-import { sortIdfs } from '../../services/drops/breakdown';
+import { getNextSortOrder, sortIdfs } from '../../services/drops/breakdown';
 import { findMoveConflicts } from '../../services/drops/duplicates';
 import type { Idf } from '../../services/models/entities';
 import { UserError } from '../../services/models/errors';
@@ -12,7 +12,7 @@ import type { AppThunk } from './createStore';
 export function createIdf(projectId: string, name: string): AppThunk<Edit & { idf: Idf }> {
   return commitEdit((records, context) => {
     const { idfs } = getProjectContents(records, projectId);
-    const sortOrder = Math.max(-1, ...idfs.map((idf) => idf.sortOrder)) + 1;
+    const sortOrder = getNextSortOrder(idfs);
     const idf = buildIdf(
       { projectId, sortOrder, ...validateInput(idfInputSchema, { name }) },
       context,

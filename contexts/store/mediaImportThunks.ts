@@ -1,5 +1,6 @@
 import type { PickedFile } from '../../services/device/types';
-import { removeFiles, removeMediaFiles, writeMediaFiles } from '../../services/media/mediaFiles';
+import { removeFiles } from '../../services/files/fileAccess';
+import { removeMediaFiles, writeMediaFiles } from '../../services/media/mediaFiles';
 import type { MediaItem } from '../../services/models/entities';
 import { SaveError, UserError } from '../../services/models/errors';
 import { buildVersionedRecord } from '../../services/models/factories';

@@ -54,9 +54,17 @@ export function setMediaLink(
   });
 }
 
+/** Removes the files and the stored zoom of an item whose record is gone. It never rejects. */
+export function cleanUpMediaItem(item: MediaItem): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await removeMediaFiles(services.fileSystem, item);
+    await dispatch(setPreference(defineZoomPreference(item), undefined));
+  };
+}
+
 /** Removes the record with its links and pins, then the files. */
 export function deleteMediaItem(key: MediaKey): AppThunk {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch) => {
     const { item } = await dispatch(
       commitEdit((records) => {
         const item = requireMediaItem(records, key);
@@ -65,7 +73,6 @@ export function deleteMediaItem(key: MediaKey): AppThunk {
         return { changeSet: { mediaItems, drops: { put: unpinDrops(records, key) } }, item };
       }),
     );
-    await removeMediaFiles(services.fileSystem, item);
-    await dispatch(setPreference(defineZoomPreference(item), undefined));
+    await dispatch(cleanUpMediaItem(item));
   };
 }

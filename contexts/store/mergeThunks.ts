@@ -1,14 +1,12 @@
 import type { Archive } from '../../services/backup/archive';
 import { saveSafetySnapshot } from '../../services/backup/snapshots';
-import { removeMediaFiles } from '../../services/media/mediaFiles';
 import { mergeProject } from '../../services/merge/mergeProject';
 import type { MergeSummary } from '../../services/merge/mergeSummary';
 import { assertNotArchived } from '../../services/records/commitRules';
 import { requireById } from '../../services/records/records';
 import { CancelledError, type TaskObserver } from '../../services/tasks/progress';
 import type { AppThunk } from './createStore';
-import { defineZoomPreference } from './mediaSelectors';
-import { setPreference } from './preferences';
+import { cleanUpMediaItem } from './mediaThunks';
 import { commitWithMedia } from './restoreThunks';
 
 interface MergeOptions {
@@ -38,10 +36,7 @@ export function mergeArchive(
         observer,
       ),
     );
-    for (const item of changeSet.mediaItems?.remove ?? []) {
-      await removeMediaFiles(services.fileSystem, item);
-      await dispatch(setPreference(defineZoomPreference(item), undefined));
-    }
+    for (const item of changeSet.mediaItems?.remove ?? []) await dispatch(cleanUpMediaItem(item));
     return summary;
   };
 }

@@ -1,15 +1,15 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { countStagesSince, sumStageCounts, sumStats } from '../../services/drops/stats';
+import { countStagesInWeek, sumStageCounts, sumStats } from '../../services/drops/stats';
 import type { Timestamp } from '../../services/models/entities';
 import { getProjectContents } from '../../services/records/records';
 import type { RootState } from './reducers';
 import { getStats, selectDrops, selectProjects, selectRecords } from './selectors';
 
-const getStagesSince = weakMapMemoize(countStagesSince);
+const getStagesInWeek = weakMapMemoize(countStagesInWeek);
 
-export const selectProjectGain = (state: RootState, projectId: string, since: Timestamp) =>
-  getStagesSince(selectDrops(state, projectId), since);
+export const selectProjectGain = (state: RootState, projectId: string, weekStart: Timestamp) =>
+  getStagesInWeek(selectDrops(state, projectId), weekStart);
 
 export const selectGroupProjects = createSelector(
   [selectProjects, (_state: RootState, groupId: string) => groupId],
@@ -27,10 +27,10 @@ export const selectGroupGain = createSelector(
   [
     selectRecords,
     selectGroupProjects,
-    (_state: RootState, _groupId: string, since: Timestamp) => since,
+    (_state: RootState, _groupId: string, weekStart: Timestamp) => weekStart,
   ],
-  (records, projects, since) =>
+  (records, projects, weekStart) =>
     sumStageCounts(
-      projects.map(({ id }) => getStagesSince(getProjectContents(records, id).drops, since)),
+      projects.map(({ id }) => getStagesInWeek(getProjectContents(records, id).drops, weekStart)),
     ),
 );

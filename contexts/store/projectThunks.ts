@@ -1,4 +1,5 @@
 import { saveSafetySnapshot } from '../../services/backup/snapshots';
+import { getMediaUri } from '../../services/media/mediaFiles';
 import type { Project } from '../../services/models/entities';
 import { buildProject } from '../../services/models/factories';
 import { projectInputSchema, validateInput } from '../../services/models/schemas';
@@ -60,7 +61,7 @@ export function deleteProject(projectId: string): AppThunk {
     const { fileSystem } = services;
     // The project is deleted whether or not its files can be removed now.
     await fileSystem
-      .removeDirectory(fileSystem.documentDirectoryUri + getMediaDirectoryPath(projectId))
+      .removeDirectory(getMediaUri(fileSystem, getMediaDirectoryPath(projectId)))
       .catch(() => undefined);
     await dispatch(removeProjectPreferences(projectId));
   };

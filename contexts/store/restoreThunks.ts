@@ -1,11 +1,11 @@
 import type { Archive } from '../../services/backup/archive';
 import { extractMedia, type Rollback } from '../../services/backup/extractMedia';
 import { planRestore, type RestorePlan } from '../../services/backup/planRestore';
-import type { TaskObserver } from '../../services/tasks/progress';
 import { setAsideRawData } from '../../services/backup/rawData';
 import { SaveError } from '../../services/models/errors';
 import { applyChangeSet } from '../../services/records/changeSet';
 import { EMPTY_RECORDS } from '../../services/records/records';
+import type { TaskObserver } from '../../services/tasks/progress';
 import { recordsCommitted } from './actions';
 import { recordChange } from './backupThunks';
 import { commitVerbatim, type Planner } from './commit';

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../device/types';
+import { getMediaUri } from '../media/mediaFiles';
 import type { MediaItem, Timestamp } from '../models/entities';
 import { listMediaPaths } from '../records/mediaPaths';
 import type { Records } from '../records/records';
@@ -34,7 +35,7 @@ export async function findStoredMediaFiles(
   for (const item of mediaItems) {
     const paths = listMediaPaths(item);
     for (const path of paths) {
-      const uri = fileSystem.documentDirectoryUri + path;
+      const uri = getMediaUri(fileSystem, path);
       const size = await fileSystem.getFileSize(uri);
       if (size === null) continue;
       const copyTo: MediaFile['copyTo'] = async (targetUri, reportBytes) => {

@@ -1,9 +1,11 @@
 import type { FileSystem } from '../device/types';
+import { removeFiles } from '../files/fileAccess';
+import { getMediaUri } from '../media/mediaFiles';
 import { SaveError, UserError } from '../models/errors';
+import { sumBy } from '../records/records';
+import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import type { Archive, MediaFile } from './archive';
 import { assertFreeSpace } from './freeSpace';
-import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
-import { sumBy } from './summary';
 
 /** Both paths are relative: `sourcePath` to the archive, `targetPath` to the documents directory. */
 export interface MediaCopy {
@@ -32,7 +34,7 @@ async function listAbsentFiles(
   for (const { sourcePath, targetPath } of copies) {
     const file = archive.mediaFiles.get(sourcePath);
     if (!file) throw new Error(`The archive has no media file at ${sourcePath}`);
-    const targetUri = fileSystem.documentDirectoryUri + targetPath;
+    const targetUri = getMediaUri(fileSystem, targetPath);
     if ((await fileSystem.getFileSize(targetUri)) === null) absentFiles.push({ file, targetUri });
   }
   return absentFiles;
@@ -51,9 +53,7 @@ export async function extractMedia(
 ): Promise<Rollback> {
   const absentFiles = await listAbsentFiles(fileSystem, archive, copies);
   const addedUris: string[] = [];
-  const rollback: Rollback = async () => {
-    await Promise.allSettled(addedUris.map((uri) => fileSystem.removeFile(uri)));
-  };
+  const rollback: Rollback = () => removeFiles(fileSystem, addedUris);
   if (absentFiles.length === 0) return rollback;
 
   const totalBytes = sumBy(absentFiles, ({ file }) => file.size);

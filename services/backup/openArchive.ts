@@ -1,13 +1,14 @@
 import type { FileReader, FileSystem } from '../device/types';
+import { withFileReader, withFileWriter } from '../files/fileAccess';
 import { detectFileKind, FILE_KIND_LABELS, FILE_SIGNATURE_LENGTH } from '../files/fileKind';
 import { UserError } from '../models/errors';
 import { listMediaPaths } from '../records/mediaPaths';
+import { sumBy } from '../records/records';
+import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import type { Archive, MediaFile } from './archive';
 import { DamagedFileError, ForeignFileError } from './errors';
-import { withFileReader, withFileWriter } from './fileAccess';
 import { assertManifestCounts, getPagePath, MANIFEST_PATH, validateManifest } from './manifest';
-import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
-import { listMediaItems, sumBy } from './summary';
+import { listMediaItems } from './summary';
 import { parseJson, RecordCollector } from './validation/RecordCollector';
 import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';
 import { readZipEntry, streamZipEntry } from './zip/zipEntries';

@@ -1,9 +1,9 @@
 import type { FileSystem } from '../device/types';
+import { withFileReader } from '../files/fileAccess';
+import { createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { findStoredMediaFiles, type Archive } from './archive';
 import { DamagedFileError } from './errors';
-import { withFileReader } from './fileAccess';
 import { assertManifestCounts, validateManifest, type Manifest } from './manifest';
-import { createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { getSnapshotUri, listSnapshotFiles, type SnapshotFile } from './snapshotFiles';
 import { listMediaItems } from './summary';
 import { parseJson, RecordCollector } from './validation/RecordCollector';

@@ -1,9 +1,9 @@
 import { strToU8 } from 'fflate';
 
 import type { FileSystem, Services } from '../device/types';
+import { withFileWriter } from '../files/fileAccess';
 import { SaveError, UserError } from '../models/errors';
 import { isRecordKey } from '../storage/storageFormat';
-import { withFileWriter } from './fileAccess';
 import { hasRepeatedLoadFailure } from './loadFailures';
 
 const SET_ASIDE_NAME_PATTERN = /^(\d+)-[\w-]+\.jsonl$/;

@@ -1,8 +1,8 @@
 import type { Services } from '../device/types';
-import { UserError } from '../models/errors';
+import { removeFiles } from '../files/fileAccess';
 import { APP_NAME } from '../models/labels';
 import { buildFileName, type FileNameParts } from '../sharing/fileName';
-import { createSharedFileUri } from '../sharing/sharedFiles';
+import { createSharedFileUri, openShareSheet } from '../sharing/sharedFiles';
 import type { TaskObserver } from '../tasks/progress';
 import { writeArchive, type ArchiveContents, type WrittenArchive } from './writeArchive';
 
@@ -11,19 +11,6 @@ export const ARCHIVE_MIME_TYPE = 'application/zip';
 export interface SharedArchive extends WrittenArchive {
   uri: string;
   fileName: string;
-}
-
-/** Resolves when the share sheet closes, whether or not the user sent the file anywhere. */
-export async function openShareSheet(
-  { sharing }: Services,
-  uri: string,
-  mimeType: string,
-): Promise<void> {
-  try {
-    await sharing.shareFile(uri, mimeType);
-  } catch (error) {
-    throw new UserError('The share sheet did not open. Please try again.', { cause: error });
-  }
 }
 
 export async function shareArchive(
@@ -38,7 +25,7 @@ export async function shareArchive(
   try {
     await openShareSheet(services, uri, ARCHIVE_MIME_TYPE);
   } catch (error) {
-    await services.fileSystem.removeFile(uri).catch(() => undefined);
+    await removeFiles(services.fileSystem, [uri]);
     throw error;
   }
   return { ...archive, uri, fileName };
@@ -55,3 +42,4 @@ export async function shareRawData(
   await writeFile(uri);
   await openShareSheet(services, uri, 'text/plain');
 }
+export { openShareSheet } from '../sharing/sharedFiles';

@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Services } from '../device/types';
+import { removeFiles } from '../files/fileAccess';
 import { SaveError } from '../models/errors';
 import { groupBy, type Records } from '../records/records';
 import { assertFreeSpace } from './freeSpace';
@@ -50,9 +51,10 @@ async function saveSnapshot(
   await assertFreeSpace(fileSystem, content.length);
   await fileSystem.writeFile(getSnapshotUri(fileSystem, snapshot.name), content);
   // A file that cannot be removed now expires again with the next snapshot.
-  await Promise.allSettled(
+  await removeFiles(
+    fileSystem,
     listExpiredSnapshots([snapshot, ...snapshots]).map(({ name }) =>
-      fileSystem.removeFile(getSnapshotUri(fileSystem, name)),
+      getSnapshotUri(fileSystem, name),
     ),
   );
 }

@@ -1,5 +1,5 @@
 import type { MediaItem } from '../models/entities';
-import { getProjectContents, type Records } from '../records/records';
+import { getProjectContents, sumBy, type Records } from '../records/records';
 import { formatCount } from '../text/format';
 
 export interface MediaCounts {
@@ -10,10 +10,6 @@ export interface MediaCounts {
 export interface ContentCounts extends MediaCounts {
   projectCount: number;
   dropCount: number;
-}
-
-export function sumBy<Item>(items: readonly Item[], getAmount: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getAmount(item), 0);
 }
 
 export function listMediaItems(records: Records): MediaItem[] {

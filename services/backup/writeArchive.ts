@@ -1,16 +1,17 @@
 import type { Services } from '../device/types';
+import { withFileReader, withFileWriter } from '../files/fileAccess';
+import { getMediaUri } from '../media/mediaFiles';
 import type { MediaItem } from '../models/entities';
 import { SaveError, UserError } from '../models/errors';
-import type { Records } from '../records/records';
+import { sumBy, type Records } from '../records/records';
+import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { formatFileSize } from '../text/fileSize';
 import { formatNumber } from '../text/format';
 import { findStoredMediaFiles, hasMediaFiles } from './archive';
-import { withFileReader, withFileWriter } from './fileAccess';
 import { assertFreeSpace } from './freeSpace';
 import { buildManifest, getPagePath, MANIFEST_PATH } from './manifest';
-import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { splitIntoPages } from './recordPages';
-import { listMediaItems, sumBy } from './summary';
+import { listMediaItems } from './summary';
 import { ZipWriter } from './zip/ZipWriter';
 
 /** Without the ZIP64 extension, a zip has 32-bit offsets and a 16-bit entry count. */
@@ -25,6 +26,8 @@ export interface ArchiveContents {
   records: Records;
   /** The media items whose files go in. The records of all media items go in regardless. */
   mediaItems: readonly MediaItem[];
+  /** By the path of a media entry: the path of another file, whose bytes the entry gets. */
+  substitutePaths?: ReadonlyMap<string, string>;
 }
 
 export interface WrittenArchive {
@@ -56,7 +59,7 @@ function assertZipLimits(records: Records, entryCount: number, mediaBytes: numbe
 export async function writeArchive(
   { fileSystem, clock }: Pick<Services, 'fileSystem' | 'clock'>,
   uri: string,
-  { records, mediaItems }: ArchiveContents,
+  { records, mediaItems, substitutePaths }: ArchiveContents,
   observer: TaskObserver = {},
 ): Promise<WrittenArchive> {
   const reportItems = createProgressReporter(mediaItems.length, { signal: observer.signal });
@@ -89,7 +92,8 @@ export async function writeArchive(
         await reportBytes(page.records.length * PROGRESS_BYTES_PER_RECORD);
       }
       for (const path of mediaFiles.keys()) {
-        await withFileReader(fileSystem, fileSystem.documentDirectoryUri + path, (reader) =>
+        const sourceUri = getMediaUri(fileSystem, substitutePaths?.get(path) ?? path);
+        await withFileReader(fileSystem, sourceUri, (reader) =>
           zip.addFile(path, reader, reportBytes),
         );
       }

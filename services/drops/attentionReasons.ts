@@ -33,3 +33,12 @@ export function addAttentionReason(notes: string, reason: AttentionReason): stri
   }
   return appendReason(notes, reason);
 }
+
+/** Adds `reason` to `notes` as a line, or removes the line that is exactly that reason. */
+export function toggleAttentionReason(notes: string, reason: AttentionReason): string {
+  if (!hasAttentionReason(notes, reason)) return addAttentionReason(notes, reason);
+  return notes
+    .split('\n')
+    .filter((line) => !hasAttentionReason(line, reason))
+    .join('\n');
+}

@@ -18,6 +18,11 @@ export function sortIdfs(idfs: readonly Idf[]): Idf[] {
   );
 }
 
+/** The `sortOrder` that puts a new IDF after all of `idfs`. */
+export function getNextSortOrder(idfs: readonly Idf[]): number {
+  return idfs.reduce((sortOrder, idf) => Math.max(sortOrder, idf.sortOrder + 1), 0);
+}
+
 function buildSections(
   headings: readonly { id: string | null; name: string }[],
   dropsByHeadingId: Map<string | null, Drop[]>,

@@ -1,6 +1,5 @@
 import type { DropType, Idf, Stage } from '../models/entities';
-import { NO_IDF_LABEL, NO_TYPE_LABEL } from '../models/labels';
-import { findById } from '../records/records';
+import { getDropTypeName, getIdfName } from './dropNames';
 import type { DropFilters, DropStatus } from './filters';
 
 export const STATUS_LABELS: Record<DropStatus, string> = {
@@ -28,9 +27,9 @@ export function getFilterLabels(
   dropTypes: readonly DropType[],
 ): Record<keyof DropFilters, string[]> {
   return {
-    idfIds: filters.idfIds.map((id) => findById(idfs, id)?.name ?? NO_IDF_LABEL),
+    idfIds: filters.idfIds.map((id) => getIdfName(idfs, id)),
     todoStage: filters.todoStage ? [TODO_LABELS[filters.todoStage]] : [],
-    dropTypeIds: filters.dropTypeIds.map((id) => findById(dropTypes, id)?.name ?? NO_TYPE_LABEL),
+    dropTypeIds: filters.dropTypeIds.map((id) => getDropTypeName(dropTypes, id)),
     statuses: filters.statuses.map((status) => STATUS_LABELS[status]),
   };
 }

@@ -1,4 +1,4 @@
-import type { Drop, Stage } from '../models/entities';
+import type { Drop, DropFlag } from '../models/entities';
 
 export interface Selection {
   dropIds: ReadonlySet<string>;
@@ -49,10 +49,9 @@ export function reduceSelection(
   }
 }
 
-export type DropFlag = Stage | 'attention' | 'completeOverride';
-
 /** True when all of `drops` have `flag`, false when none has, and otherwise `mixed`. */
 export function summarizeFlag(drops: readonly Drop[], flag: DropFlag): boolean | 'mixed' {
   if (!drops.some((drop) => drop[flag])) return false;
   return drops.every((drop) => drop[flag]) || 'mixed';
 }
+export type { DropFlag };

@@ -1,6 +1,8 @@
+import { addWeeks } from 'date-fns/addWeeks';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import { STAGES, type Drop, type Stage, type Timestamp } from '../models/entities';
+import { sumBy } from '../records/records';
 import { isComplete } from './completion';
 
 export type StageCounts = Record<Stage, number>;
@@ -46,7 +48,7 @@ export function sumStageCounts(countsList: readonly StageCounts[]): StageCounts 
 
 export function sumStats(statsList: readonly DropStats[]): DropStats {
   const sumCounts = (name: Exclude<keyof DropStats, 'stageCounts'>) =>
-    statsList.reduce((total, stats) => total + stats[name], 0);
+    sumBy(statsList, (stats) => stats[name]);
   return {
     dropCount: sumCounts('dropCount'),
     cableCount: sumCounts('cableCount'),
@@ -61,13 +63,14 @@ export function getWeekStart(now: Date): Timestamp {
   return startOfWeek(now, { weekStartsOn: 1 }).toISOString();
 }
 
-/** Counts the stages that are on and were set at or after `since`. */
-export function countStagesSince(drops: readonly Drop[], since: Timestamp): StageCounts {
+/** Counts the stages that are on and were set in the week. A fast clock can date one after it. */
+export function countStagesInWeek(drops: readonly Drop[], weekStart: Timestamp): StageCounts {
+  const weekEnd = addWeeks(weekStart, 1).toISOString();
   const counts = sumStageCounts([]);
   for (const drop of drops) {
     for (const stage of STAGES) {
       const completedAt = drop.stageCompletedAt[stage];
-      if (completedAt !== undefined && completedAt >= since) counts[stage]++;
+      if (completedAt && completedAt >= weekStart && completedAt < weekEnd) counts[stage]++;
     }
   }
   return counts;

@@ -1,9 +1,11 @@
+import { getNextSortOrder } from '../drops/breakdown';
+import { buildPreviewItem, type PreviewItem } from '../drops/previewItem';
 import { STAGES, type Drop, type DropType, type Idf } from '../models/entities';
 import { buildDrop, buildIdf, type EditContext } from '../models/factories';
 import { STAGE_LABELS } from '../models/labels';
-import { getProjectContents, type Records } from '../records/records';
-import { normalizeName } from '../text/names';
-import { describeDrop, type ImportedDrop, type PreviewItem } from './importPlan';
+import { getProjectContents, sumBy, type Records } from '../records/records';
+import { indexByName, normalizeName } from '../text/names';
+import type { ImportedDrop } from './importPlan';
 import { formatNames, type NamedDrop } from './namedDrops';
 
 export interface NewRecords {
@@ -17,11 +19,7 @@ function describeNewDrop(namedDrop: NamedDrop): PreviewItem {
   const { drop } = namedDrop;
   const description = [formatNames(namedDrop), drop.location].filter(Boolean).join(' · ');
   const stages = STAGES.filter((stage) => drop[stage]).map((stage) => STAGE_LABELS[stage]);
-  return describeDrop(drop, `${description}\n${stages.join(', ')}`.trim());
-}
-
-function indexByName<Item extends { name: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [normalizeName(item.name), item]));
+  return buildPreviewItem(drop, `${description}\n${stages.join(', ')}`.trim());
 }
 
 /** Builds one project's new drops, and the IDFs and types that their names need. */
@@ -42,7 +40,7 @@ export class DropBuilder {
     const { idfs } = getProjectContents(records, projectId);
     this.idfsByName = indexByName(idfs);
     this.dropTypesByName = indexByName(records.dropTypes);
-    this.firstSortOrder = idfs.reduce((order, idf) => Math.max(order, idf.sortOrder + 1), 0);
+    this.firstSortOrder = getNextSortOrder(idfs);
   }
 
   private resolveIdf(name: string | null): Idf | null {
@@ -95,7 +93,7 @@ export class DropBuilder {
   describeNewRecords(): NewRecords {
     return {
       dropItems: this.dropItems,
-      cableCount: this.newDrops.reduce((count, { size }) => count + size, 0),
+      cableCount: sumBy(this.newDrops, ({ size }) => size),
       idfCount: this.newIdfs.length,
       dropTypeCount: this.newDropTypes.length,
     };

@@ -1,5 +1,4 @@
-import { formatCableIds } from '../drops/cableIds';
-import type { Drop, DropValues } from '../models/entities';
+import type { DropValues } from '../models/entities';
 import type { ChangeSet } from '../records/changeSet';
 import { formatCount, formatList } from '../text/format';
 import type { RowReference, RowWarning } from './sheet';
@@ -10,22 +9,11 @@ export interface ImportedDrop extends Omit<DropValues, 'idfId' | 'dropTypeId'>, 
   dropTypeName: string | null;
 }
 
-/** One line of the preview, in the user's words. */
-export interface PreviewItem {
-  /** One or more cable IDs. */
-  subject: string;
-  detail: string;
-}
-
 /** What an import would do. The preview shows it, and the commit plans it again on current records. */
 export interface ImportPlan {
   changeSet: ChangeSet;
   undoMessage: string;
   warnings: RowWarning[];
-}
-
-export function describeDrop({ cableIds }: Pick<Drop, 'cableIds'>, detail: string): PreviewItem {
-  return { subject: formatCableIds(cableIds), detail };
 }
 
 /** Gives `Imported 12 drops`, `Updated 3 drops` or `Imported 12 drops and updated 3`. */
@@ -49,3 +37,4 @@ export function sortWarnings(
       left.rowNumber - right.rowNumber,
   );
 }
+export type { PreviewItem } from '../drops/previewItem';

@@ -38,10 +38,6 @@ export function indexByCableId(namedDrops: readonly NamedDrop[]): Map<string, Na
   return dropsByCableId;
 }
 
-export function isSameName(left: string | null, right: string | null): boolean {
-  return left === right || normalizeName(left ?? '') === normalizeName(right ?? '');
-}
-
 /** The duplicate rule's key, by names instead of record IDs. */
 export function getCableKey({ idfName, dropTypeName }: DropNames, cableId: string): string {
   return `${idfName ?? ''}\n${dropTypeName ?? ''}\n${cableId}`.toLowerCase();

@@ -63,12 +63,6 @@ export function quoteText(text: string): string {
   return `“${line.length > MAX_QUOTED_LENGTH ? `${line.slice(0, MAX_QUOTED_LENGTH)}…` : line}”`;
 }
 
-/** Index 0 gives `A`, and index 26 gives `AA`. */
-export function getColumnLetter(columnIndex: number): string {
-  const letter = String.fromCharCode(65 + (columnIndex % 26));
-  return columnIndex < 26 ? letter : getColumnLetter(Math.floor(columnIndex / 26) - 1) + letter;
-}
-
 export function formatRowReference({ sheetName, rowNumber }: RowReference): string {
   return sheetName === null ? `Row ${rowNumber}` : `${sheetName}, row ${rowNumber}`;
 }
@@ -79,3 +73,4 @@ export function createWarningReporter(
 ): WarningReporter {
   return (message) => warnings.push({ sheetName, rowNumber, message });
 }
+export { getColumnLetter } from '../text/columnLetter';

@@ -1,5 +1,5 @@
-import { withFileReader } from '../backup/fileAccess';
 import type { FileSystem, PickedFile } from '../device/types';
+import { withFileReader } from '../files/fileAccess';
 import {
   detectFileKind,
   FILE_KIND_LABELS,

@@ -1,8 +1,9 @@
 import type { EncodeOptions, FileSystem, PickedFile, Services } from '../device/types';
+import { removeFiles } from '../files/fileAccess';
 import { FILE_KIND_LABELS } from '../files/fileKind';
 import type { MediaItem } from '../models/entities';
 import { SaveError, UserError } from '../models/errors';
-import { getMediaDirectoryPath } from '../records/mediaPaths';
+import { getMediaDirectoryPath, listMediaPaths } from '../records/mediaPaths';
 import { detectImageFormat, type ImageFormat } from './imageFormats';
 import { isPlanKind } from './mediaKinds';
 
@@ -22,11 +23,6 @@ type MediaFiles = Pick<
 
 export function getMediaUri(fileSystem: FileSystem, path: string): string {
   return fileSystem.documentDirectoryUri + path;
-}
-
-/** Never rejects: a file that remains has no record, so nothing shows it. */
-export async function removeFiles(fileSystem: FileSystem, uris: readonly string[]): Promise<void> {
-  await Promise.allSettled(uris.map((uri) => fileSystem.removeFile(uri)));
 }
 
 async function explainEncodingError(
@@ -90,9 +86,9 @@ export async function writeMediaFiles(
 }
 
 export function removeMediaFiles(fileSystem: FileSystem, files: MediaFiles): Promise<void> {
-  const paths = [files.filePath, files.displayPath, files.thumbnailPath];
   return removeFiles(
     fileSystem,
-    paths.map((path) => getMediaUri(fileSystem, path)),
+    listMediaPaths(files).map((path) => getMediaUri(fileSystem, path)),
   );
 }
+export { removeFiles };

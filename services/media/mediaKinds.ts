@@ -18,6 +18,11 @@ export function getKindNoun(kind: MediaKind): string {
   return MEDIA_KIND_LABELS[kind].toLowerCase();
 }
 
+/** A photo that was added as a plan has an original, which can hold location tags and stays here. */
+export function getSharedPath({ kind, filePath, displayPath }: MediaItem): string {
+  return isPlanKind(kind) ? filePath : displayPath;
+}
+
 export function getMediaTitle({ caption, kind }: MediaItem): string {
   return caption || MEDIA_KIND_LABELS[kind];
 }

@@ -1,20 +1,18 @@
 import type { Services } from '../device/types';
+import { removeFiles } from '../files/fileAccess';
 import type { MediaItem } from '../models/entities';
 import { SaveError, UserError } from '../models/errors';
 import { buildFileName } from '../sharing/fileName';
-import { createSharedFileUri } from '../sharing/sharedFiles';
+import { createSharedFileUri, openShareSheet } from '../sharing/sharedFiles';
 import { detectImageFormat } from './imageFormats';
-import { getMediaUri, removeFiles } from './mediaFiles';
-import { getMediaTitle, isPlanKind } from './mediaKinds';
+import { getMediaUri } from './mediaFiles';
+import { getMediaTitle, getSharedPath } from './mediaKinds';
 
-/**
- * Shares a copy that is named after the caption. A plan sends its original. A photo never does,
- * even if it was added as a plan, because an original can hold location tags.
- */
+/** Shares a copy that is named after the caption. */
 export async function shareMediaItem(services: Services, item: MediaItem): Promise<void> {
-  const { fileSystem, sharing } = services;
+  const { fileSystem } = services;
   const name = getMediaTitle(item);
-  const uri = getMediaUri(fileSystem, isPlanKind(item.kind) ? item.filePath : item.displayPath);
+  const uri = getMediaUri(fileSystem, getSharedPath(item));
   if ((await fileSystem.getFileSize(uri)) === null) {
     throw new UserError('The file is no longer on this phone, so it cannot be shared.');
   }
@@ -25,5 +23,5 @@ export async function shareMediaItem(services: Services, item: MediaItem): Promi
     await removeFiles(fileSystem, [sharedUri]);
     throw new SaveError(error);
   });
-  await sharing.shareFile(sharedUri, mimeType);
+  await openShareSheet(services, sharedUri, mimeType);
 }

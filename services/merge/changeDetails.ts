@@ -1,10 +1,10 @@
 import { formatCableIds, sortByCableId } from '../drops/cableIds';
-import type { DropFlag } from '../drops/selection';
-import type { PreviewItem } from '../import/importPlan';
+import { formatDropDetails, getDropTypeName, getIdfName } from '../drops/dropNames';
+import { buildPreviewItem, type PreviewItem } from '../drops/previewItem';
 import { MEDIA_KIND_LABELS } from '../media/mediaKinds';
-import type { Drop } from '../models/entities';
-import { NO_IDF_LABEL, NO_TYPE_LABEL, STAGE_LABELS } from '../models/labels';
-import { findById, getProjectContents, requireById, type Records } from '../records/records';
+import type { Drop, DropFlag } from '../models/entities';
+import { STAGE_LABELS } from '../models/labels';
+import { getProjectContents, requireById, type Records } from '../records/records';
 import type { DetailField, DropChanges } from './dropChanges';
 import { compareProjects, type IdfChanges, type MediaChanges } from './otherChanges';
 import { sortByDrop } from './sortByDrop';
@@ -29,18 +29,16 @@ function describeValues(records: Records, drop: Drop): typeof DETAIL_LABELS {
   const { idfs } = getProjectContents(records, drop.projectId);
   return {
     cableIds: formatCableIds(drop.cableIds),
-    idfId: findById(idfs, drop.idfId)?.name ?? NO_IDF_LABEL,
-    dropTypeId: findById(records.dropTypes, drop.dropTypeId)?.name ?? NO_TYPE_LABEL,
+    idfId: getIdfName(idfs, drop.idfId),
+    dropTypeId: getDropTypeName(records.dropTypes, drop.dropTypeId),
     location: drop.location || 'No location',
   };
 }
 
 function listDrops(records: Records, drops: readonly Drop[]): PreviewItem[] {
-  return sortByCableId(drops).map((drop) => {
-    const { cableIds, idfId, dropTypeId } = describeValues(records, drop);
-    const detail = [dropTypeId, idfId, drop.location].filter(Boolean).join(' · ');
-    return { subject: cableIds, detail };
-  });
+  return sortByCableId(drops).map((drop) =>
+    buildPreviewItem(drop, formatDropDetails(records, drop)),
+  );
 }
 
 function describeClearedFlag(flag: DropFlag): string {
@@ -68,10 +66,9 @@ export function listChangeDetails(
       })),
       ...listDrops(previous, drops.deleted),
     ],
-    clearedFlags: sortByDrop(drops.cleared).map(({ drop, flags }) => ({
-      subject: formatCableIds(drop.cableIds),
-      detail: flags.map(describeClearedFlag).join(' · '),
-    })),
+    clearedFlags: sortByDrop(drops.cleared).map(({ drop, flags }) =>
+      buildPreviewItem(drop, flags.map(describeClearedFlag).join(' · ')),
+    ),
     revivedDrops: listDrops(next, drops.revived),
     editedDrops: sortByDrop(drops.edited).map((edit) => {
       const previousValues = describeValues(previous, edit.previous);

@@ -1,10 +1,7 @@
-import type { DropFlag } from '../drops/selection';
-import { STAGES, type Drop, type Stage } from '../models/entities';
+import { DROP_FLAGS, STAGES, type Drop, type DropFlag, type Stage } from '../models/entities';
 import { indexById, type ProjectContents } from '../records/records';
 import { isEqualJson } from './diffRecords';
 import { findReplacedNote, type ReplacedNote } from './replacedNotes';
-
-const DROP_FLAGS: readonly DropFlag[] = [...STAGES, 'completeOverride', 'attention'];
 
 const DETAIL_FIELDS = ['cableIds', 'idfId', 'dropTypeId', 'location', 'pin'] as const;
 export type DetailField = (typeof DETAIL_FIELDS)[number];

@@ -1,5 +1,5 @@
 import { sortIdfs } from '../drops/breakdown';
-import type { PreviewItem } from '../import/importPlan';
+import type { PreviewItem } from '../drops/previewItem';
 import { getKindNoun, getMediaTitle } from '../media/mediaKinds';
 import type { Idf, MediaItem, Project } from '../models/entities';
 import { listIdfMembers } from '../records/fieldVersions';

@@ -1,5 +1,5 @@
 import type { DropType } from '../models/entities';
-import { normalizeName } from '../text/names';
+import { indexByName, normalizeName } from '../text/names';
 
 /**
  * Returns this phone's types after the merge, by normalized name. It adds those of `usedTypes`
@@ -10,7 +10,7 @@ export function resolveDropTypes(
   usedTypes: ReadonlySet<DropType | null>,
   generateId: () => string,
 ): Map<string, DropType> {
-  const typesByName = new Map(phoneTypes.map((type) => [normalizeName(type.name), type]));
+  const typesByName = indexByName(phoneTypes);
   const takenIds = new Set(phoneTypes.map(({ id }) => id));
   usedTypes.forEach((usedType) => {
     if (!usedType) return;

@@ -5,6 +5,10 @@ export const STAGES = ['roughPulled', 'terminated', 'tested', 'patched'] as cons
 export type Stage = (typeof STAGES)[number];
 export type StageFlags = Record<Stage, boolean>;
 
+/** In the order of a workbook's columns and of its exported values, so it must not change. */
+export const DROP_FLAGS = [...STAGES, 'completeOverride', 'attention'] as const;
+export type DropFlag = (typeof DROP_FLAGS)[number];
+
 /** A record that merges field by field. A field without an entry dates from `createdAt`. */
 export interface VersionedRecord<Field extends string> {
   id: string;

@@ -1,5 +1,5 @@
 import {
-  STAGES,
+  DROP_FLAGS,
   type DropField,
   type Idf,
   type IdfField,
@@ -19,9 +19,7 @@ export const DROP_FIELDS: readonly DropField[] = [
   'idfId',
   'dropTypeId',
   'location',
-  ...STAGES,
-  'completeOverride',
-  'attention',
+  ...DROP_FLAGS,
   'notes',
   'pin',
 ];

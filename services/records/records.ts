@@ -94,3 +94,7 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+export function sumBy<Item>(items: readonly Item[], getAmount: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getAmount(item), 0);
+}

@@ -1,12 +1,8 @@
-import { STAGES, type DropValues } from '../models/entities';
+import { DROP_FLAGS, type DropFlag, type DropValues } from '../models/entities';
 import { APP_NAME, STAGE_LABELS } from '../models/labels';
 
 export const YES = 'Yes';
 export const NO = 'No';
-
-/** The fields that are Yes/No dropdowns, in column order. */
-export const FLAG_FIELDS = [...STAGES, 'completeOverride', 'attention'] as const;
-export type FlagField = (typeof FLAG_FIELDS)[number];
 
 /** The header that identifies a drop sheet. A change to the hidden values needs a new number. */
 export const DROP_SHEET_MARKER = `${APP_NAME} record ID (format 1)`;
@@ -38,18 +34,18 @@ export type DropSheetColumn = keyof typeof DROP_SHEET_HEADERS;
 export const DROP_SHEET_COLUMNS = Object.keys(DROP_SHEET_HEADERS) as DropSheetColumn[];
 
 /** A drop as exported, without its notes. A null name means no IDF or no type. */
-export interface ExportedValues extends Pick<DropValues, 'cableIds' | 'location' | FlagField> {
+export interface ExportedValues extends Pick<DropValues, 'cableIds' | 'location' | DropFlag> {
   idfName: string | null;
   dropTypeName: string | null;
 }
 
 /** Characters that XML cannot hold, and the start of a spreadsheet escape such as `_x0041_`. */
 const UNSAFE_JSON_CHARACTER = /[\u007f\ufffe\uffff]|_(?=x)/g;
-const FLAG_DIGITS = new RegExp(`^[01]{${FLAG_FIELDS.length}}$`);
+const FLAG_DIGITS = new RegExp(`^[01]{${DROP_FLAGS.length}}$`);
 
 /** Returns the JSON array `[idfName, dropTypeName, location, flagDigits, ...cableIds]`. */
 export function encodeExportedValues(values: ExportedValues): string {
-  const flagDigits = FLAG_FIELDS.map((field) => (values[field] ? '1' : '0')).join('');
+  const flagDigits = DROP_FLAGS.map((field) => (values[field] ? '1' : '0')).join('');
   const { idfName, dropTypeName, location, cableIds } = values;
   return JSON.stringify([idfName, dropTypeName, location, flagDigits, ...cableIds]).replace(
     UNSAFE_JSON_CHARACTER,
@@ -76,7 +72,7 @@ export function decodeExportedValues(text: string): ExportedValues | null {
   if (!isString(flagDigits) || !FLAG_DIGITS.test(flagDigits)) return null;
   if (cableIds.length === 0 || !cableIds.every(isString)) return null;
   const flags = Object.fromEntries(
-    FLAG_FIELDS.map((field, index) => [field, flagDigits[index] === '1']),
-  ) as Record<FlagField, boolean>;
+    DROP_FLAGS.map((field, index) => [field, flagDigits[index] === '1']),
+  ) as Record<DropFlag, boolean>;
   return { idfName, dropTypeName, location, cableIds, ...flags };
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../device/types';
+import { UserError } from '../models/errors';
 
 const SHARED_DIRECTORY_PATH = 'shared/';
 
@@ -18,18 +19,31 @@ export function createSharedFileUri(
   return fileSystem.cacheDirectoryUri + path;
 }
 
-/** Removes the shared files that are older than a day. It never rejects. */
+/** Resolves when the share sheet closes, whether or not the user sent the file anywhere. */
+export async function openShareSheet(
+  { sharing }: Pick<Services, 'sharing'>,
+  uri: string,
+  mimeType: string,
+): Promise<void> {
+  try {
+    await sharing.shareFile(uri, mimeType);
+  } catch (error) {
+    throw new UserError('The share sheet did not open. Please try again.', { cause: error });
+  }
+}
+
+/** Removes the shared files whose time is more than a day from the clock's. It never rejects. */
 export async function clearOldSharedFiles({
   fileSystem,
   clock,
 }: Pick<Services, 'fileSystem' | 'clock'>): Promise<void> {
   const directoryUri = fileSystem.cacheDirectoryUri + SHARED_DIRECTORY_PATH;
-  const cutoffTime = clock.now().getTime() - RETENTION_MS;
+  const nowMs = clock.now().getTime();
   // What cannot be listed or removed now stays in the cache until the next launch.
   const entries = await fileSystem.listDirectory(directoryUri).catch(() => []);
   await Promise.allSettled(
     entries
-      .filter(({ name }) => Number.parseInt(name, 10) < cutoffTime)
+      .filter(({ name }) => Math.abs(nowMs - Number.parseInt(name, 10)) > RETENTION_MS)
       .map(({ name }) => fileSystem.removeDirectory(`${directoryUri}${name}/`)),
   );
 }

@@ -137,6 +137,12 @@ describe('shareMediaItem', () => {
     },
   );
 
+  test('a share sheet that does not open is reported', async () => {
+    const { services } = await setUpStore();
+    jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(new Error('No activity'));
+    await expect(shareMediaItem(services, TEST_PHOTO)).rejects.toThrow('share sheet did not open');
+  });
+
   test('a missing file is reported', async () => {
     const { services } = await setUpStore();
     services.fileSystem.files.clear();

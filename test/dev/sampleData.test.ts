@@ -7,7 +7,7 @@ import { getSourceFileName } from '../../dev/sampleData/sampleMedia';
 import { splitIntoPages } from '../../services/backup/recordPages';
 import { RecordCollector } from '../../services/backup/validation/RecordCollector';
 import { findDuplicateDropIds } from '../../services/drops/duplicates';
-import { countStagesSince, getWeekStart } from '../../services/drops/stats';
+import { countStagesInWeek, getWeekStart } from '../../services/drops/stats';
 import { listMediaPaths } from '../../services/records/mediaPaths';
 import { getProjectContents, type Records } from '../../services/records/records';
 
@@ -44,7 +44,7 @@ test.each([
 ])('each stage has gains this week, and no drop is dated in the future, on %s', (_, now) => {
   const { drops } = getProjectContents(DATA_SETS.sample(now), 'northgate');
 
-  const gains = Object.values(countStagesSince(drops, getWeekStart(now)));
+  const gains = Object.values(countStagesInWeek(drops, getWeekStart(now)));
 
   expect(Math.min(...gains)).toBeGreaterThan(0);
   expect(drops.filter((drop) => drop.updatedAt > now.toISOString())).toEqual([]);

@@ -1,8 +1,8 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
 
 import type { FileReader, FileWriter } from '../../device/types';
+import { readInChunks } from '../../files/fileAccess';
 import { ZIP_ENTRY_TIME } from '../../files/zipEntryTime';
-import { readInChunks } from '../fileAccess';
 import type { ProgressReporter } from '../../tasks/progress';
 
 /** Writes a zip entry by entry, and passes each chunk to the file before it takes the next. */

@@ -1,8 +1,8 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 
 import type { FileReader } from '../../device/types';
+import { readInChunks } from '../../files/fileAccess';
 import { DamagedFileError } from '../errors';
-import { readInChunks } from '../fileAccess';
 import { createDataView, type ZipEntry } from './zipDirectory';
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;

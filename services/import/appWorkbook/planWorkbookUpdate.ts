@@ -1,15 +1,10 @@
 import { applyDropValues } from '../../drops/dropValues';
-import type { Drop, DropValues, Project } from '../../models/entities';
+import { buildPreviewItem, type PreviewItem } from '../../drops/previewItem';
+import { DROP_FLAGS, type Drop, type DropValues, type Project } from '../../models/entities';
 import type { EditContext } from '../../models/factories';
-import { getProjectContents, indexById, type Records } from '../../records/records';
-import { DROP_SHEET_HEADERS, FLAG_FIELDS, NO, YES } from '../../reports/workbookLayout';
-import {
-  buildUndoMessage,
-  describeDrop,
-  sortWarnings,
-  type ImportPlan,
-  type PreviewItem,
-} from '../importPlan';
+import { getProjectContents, indexById, sumBy, type Records } from '../../records/records';
+import { DROP_SHEET_HEADERS, NO, YES } from '../../reports/workbookLayout';
+import { buildUndoMessage, sortWarnings, type ImportPlan } from '../importPlan';
 import { createWarningReporter, normalizeLine, type RowWarning } from '../sheet';
 import type { DropSheet, WorkbookRow } from './readDropSheets';
 
@@ -22,7 +17,7 @@ export interface WorkbookUpdatePlan extends ImportPlan {
   projectNames: string[];
 }
 
-const EDITABLE_FIELDS = [...FLAG_FIELDS, 'location', 'notes'] as const;
+const EDITABLE_FIELDS = [...DROP_FLAGS, 'location', 'notes'] as const;
 type FieldValue = string | boolean;
 
 function isSameValue(left: FieldValue, right: FieldValue): boolean {
@@ -110,10 +105,10 @@ export function planWorkbookUpdate(
       }
       const { values, changeLines, conflictLines } = mergeRow(drop, row);
       if (conflictLines.length > 0) {
-        conflicts.push(describeDrop(drop, [...prefix, ...conflictLines].join('\n')));
+        conflicts.push(buildPreviewItem(drop, [...prefix, ...conflictLines].join('\n')));
       }
       if (changeLines.length === 0) continue;
-      changes.push(describeDrop(drop, [...prefix, ...changeLines].join('\n')));
+      changes.push(buildPreviewItem(drop, [...prefix, ...changeLines].join('\n')));
       updatedDrops.set(drop.id, applyDropValues(drop, values, now));
       projectNames.add(project.name);
     }
@@ -128,7 +123,7 @@ export function planWorkbookUpdate(
     ),
     changes,
     conflicts,
-    rowCount: dropSheets.reduce((count, { rows }) => count + rows.length, 0),
+    rowCount: sumBy(dropSheets, ({ rows }) => rows.length),
     projectNames: [...projectNames],
   };
 }

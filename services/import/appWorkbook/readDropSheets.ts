@@ -1,3 +1,4 @@
+import { DROP_FLAGS } from '../../models/entities';
 import { UserError } from '../../models/errors';
 import * as limits from '../../models/limits';
 import {
@@ -5,7 +6,6 @@ import {
   DROP_SHEET_COLUMNS,
   DROP_SHEET_HEADERS,
   DROP_SHEET_MARKER,
-  FLAG_FIELDS,
   type DropSheetColumn,
   type ExportedValues,
 } from '../../reports/workbookLayout';
@@ -57,7 +57,7 @@ function isWithinLimits({ idfName, dropTypeName, location, cableIds }: ExportedV
 
 function readEdits(exported: ImportedDrop, getCell: CellReader, reportWarning: WarningReporter) {
   const edited = { ...exported };
-  for (const field of FLAG_FIELDS) {
+  for (const field of DROP_FLAGS) {
     const cell = getCell(field);
     if (cell === undefined) continue;
     const isOn = parseFlag(cell);

@@ -1,11 +1,5 @@
-import {
-  getCellText,
-  getColumnLetter,
-  isFilled,
-  quoteText,
-  type RowWarning,
-  type SheetRow,
-} from '../sheet';
+import { getColumnLetter } from '../../text/columnLetter';
+import { getCellText, isFilled, quoteText, type RowWarning, type SheetRow } from '../sheet';
 import { getHeaderKey } from './columnRoles';
 import { getHeaderNames, listBodyRows, type Table } from './table';
 

@@ -1,7 +1,7 @@
 import { STAGES } from '../../models/entities';
 import { MAX_NOTES_LENGTH } from '../../models/limits';
+import { isSameName } from '../../text/names';
 import type { ImportedDrop } from '../importPlan';
-import { isSameName } from '../namedDrops';
 
 /** The ID without its final letter A–D, or null when it has no such letter. */
 function getStem(cableId = ''): string | null {

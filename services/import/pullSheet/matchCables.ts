@@ -1,6 +1,6 @@
-import { normalizeName } from '../../text/names';
+import { isSameName, normalizeName } from '../../text/names';
 import type { ImportedDrop } from '../importPlan';
-import { getCableKey, indexByCableId, isSameName, type NamedDrop } from '../namedDrops';
+import { getCableKey, indexByCableId, type NamedDrop } from '../namedDrops';
 
 export interface CableMatch {
   importedDrop: ImportedDrop;

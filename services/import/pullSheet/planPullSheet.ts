@@ -1,17 +1,11 @@
 import { formatCableIds } from '../../drops/cableIds';
+import { buildPreviewItem, type PreviewItem } from '../../drops/previewItem';
 import type { Drop } from '../../models/entities';
 import type { EditContext } from '../../models/factories';
 import { assertDropLimit } from '../../records/commitRules';
 import { groupBy, type Records } from '../../records/records';
 import { DropBuilder, type NewRecords } from '../DropBuilder';
-import {
-  buildUndoMessage,
-  describeDrop,
-  sortWarnings,
-  type ImportedDrop,
-  type ImportPlan,
-  type PreviewItem,
-} from '../importPlan';
+import { buildUndoMessage, sortWarnings, type ImportedDrop, type ImportPlan } from '../importPlan';
 import { formatNames, listNamedDrops, type NamedDrop } from '../namedDrops';
 import { createWarningReporter, type RowWarning } from '../sheet';
 import { matchCables, type CableMatch } from './matchCables';
@@ -86,8 +80,8 @@ function reviseDrops(rowsByDrop: Map<NamedDrop, ImportedDrop[]>, choices: PullSh
   rowsByDrop.forEach((rows, { drop }) => {
     const location = findLocationRevision(drop, rows);
     const progress = findProgressRevision(drop, rows);
-    if (location) locationChanges.push(describeDrop(drop, location.detail));
-    if (progress) progressChanges.push(describeDrop(drop, progress.detail));
+    if (location) locationChanges.push(buildPreviewItem(drop, location.detail));
+    if (progress) progressChanges.push(buildPreviewItem(drop, progress.detail));
     // A sheet does not say when a stage was done, so these stages get no date either.
     const values = {
       ...(choices.appliesLocations ? location?.values : null),
@@ -137,6 +131,6 @@ export function planPullSheet(
     elsewhereCables: allMatches.filter((match) => match.isElsewhere).map(describeElsewhereMatch),
     locationChanges,
     progressChanges,
-    missingDrops: missingDrops.map((named) => describeDrop(named.drop, formatNames(named))),
+    missingDrops: missingDrops.map((named) => buildPreviewItem(named.drop, formatNames(named))),
   };
 }

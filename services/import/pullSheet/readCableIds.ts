@@ -1,7 +1,7 @@
 import { MAX_CABLE_ID_LENGTH } from '../../models/limits';
 import { isPlaceholder } from '../cellValues';
-import { normalizeLine, getCellText, quoteText, type Cell, type WarningReporter } from '../sheet';
 import { describeCorruptedId } from '../corruptedIds';
+import { normalizeLine, getCellText, quoteText, type Cell, type WarningReporter } from '../sheet';
 import { expandRange, isPossibleRange } from './cableIdRanges';
 
 const MAX_CELL_LENGTH = 2000;

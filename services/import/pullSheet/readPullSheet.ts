@@ -1,6 +1,8 @@
 import { UserError } from '../../models/errors';
 import { MAX_DROP_SIZE, MAX_DROPS_PER_PROJECT, MAX_IDF_NAME_LENGTH } from '../../models/limits';
+import { sumBy } from '../../records/records';
 import { formatCount, formatNumber } from '../../text/format';
+import { truncateText } from '../../text/truncateText';
 import { PULL_SHEET_ROLES } from '../columns/columnRoles';
 import {
   assertHasDataRows,
@@ -82,7 +84,7 @@ function readTable(
   const findHeading = createHeadingFinder(rows);
   const allowsDateLikeIds = rows.some((row) => hasDateLikeScheme(getCell(row, 'cableId')));
   const hasIdfColumn = table.columnRoles.includes('idf');
-  const sheetName = normalizeLine(table.sheet.name ?? '').slice(0, MAX_IDF_NAME_LENGTH);
+  const sheetName = truncateText(normalizeLine(table.sheet.name ?? ''), MAX_IDF_NAME_LENGTH).trim();
   let sectionIdfName = (!hasIdfColumn && options.usesSheetNamesAsIdfs && sheetName) || null;
 
   const drops: ImportedDrop[] = [];
@@ -111,7 +113,7 @@ function readTable(
 
 export function readPullSheet(options: PullSheetOptions): PullSheet {
   const includedTables = options.tables.filter(({ isIncluded }) => isIncluded);
-  const rowCount = includedTables.reduce((count, table) => count + listBodyRows(table).length, 0);
+  const rowCount = sumBy(includedTables, (table) => listBodyRows(table).length);
   assertHasDataRows(rowCount);
   if (rowCount > MAX_CABLE_COUNT) throw createTooManyDropsError();
 

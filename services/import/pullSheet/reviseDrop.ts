@@ -1,8 +1,8 @@
 import { STAGES, type Drop, type DropValues } from '../../models/entities';
 import { MAX_NOTES_LENGTH } from '../../models/limits';
+import { isSameName } from '../../text/names';
 import { COLUMN_ROLE_LABELS } from '../columns/columnRoles';
 import type { ImportedDrop } from '../importPlan';
-import { isSameName } from '../namedDrops';
 import { quoteText } from '../sheet';
 
 /** A change that a revised sheet offers for an existing drop. */

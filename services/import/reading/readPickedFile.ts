@@ -1,4 +1,5 @@
 import type { FileSystem, PickedFile } from '../../device/types';
+import { removeFiles } from '../../files/fileAccess';
 import { UserError } from '../../models/errors';
 import { assertFileSize } from './readSheets';
 
@@ -15,6 +16,6 @@ export async function readPickedFile(fileSystem: FileSystem, { uri }: PickedFile
     );
   } finally {
     // A copy that cannot be removed stays in the cache, which the system empties.
-    await fileSystem.removeFile(uri).catch(() => undefined);
+    await removeFiles(fileSystem, [uri]);
   }
 }

@@ -1,9 +1,9 @@
+import type { PreviewItem } from '../../drops/previewItem';
 import { NO_IDF_LABEL } from '../../models/labels';
 import { groupBy } from '../../records/records';
 import { formatList } from '../../text/format';
-import { normalizeName } from '../../text/names';
-import type { PreviewItem } from '../importPlan';
-import { indexByCableId, isSameName, type NamedDrop } from '../namedDrops';
+import { isSameName, normalizeName } from '../../text/names';
+import { indexByCableId, type NamedDrop } from '../namedDrops';
 import type { CableTest } from './readTestResults';
 
 /** The IDF that a file is for, where `idfId` is null for "No IDF", or the whole project. */

@@ -1,11 +1,12 @@
 import { applyDropValues } from '../../drops/dropValues';
+import { buildPreviewItem, type PreviewItem } from '../../drops/previewItem';
 import type { Drop, Timestamp } from '../../models/entities';
 import type { EditContext } from '../../models/factories';
 import { MAX_NOTES_LENGTH } from '../../models/limits';
 import type { Records } from '../../records/records';
 import { formatCount, formatList, formatNumber } from '../../text/format';
 import { normalizeName } from '../../text/names';
-import { describeDrop, type ImportPlan, type PreviewItem } from '../importPlan';
+import type { ImportPlan } from '../importPlan';
 import { formatNames, listNamedDrops, type NamedDrop } from '../namedDrops';
 import { matchTests, type ResultScope, type TestMatches } from './matchTests';
 import type { CableTest, TestResults } from './readTestResults';
@@ -71,7 +72,7 @@ function applyFailures(
   if (drop.size > 1) lines.push(`${formatList(cableIds)} failed`);
   if (drop.tested) lines.push('Tested will be cleared');
   if (!fits) lines.push('Its notes are full, so no note is added');
-  outcomes.failedDrops.push(describeDrop(drop, lines.join('\n')));
+  outcomes.failedDrops.push(buildPreviewItem(drop, lines.join('\n')));
   return applyDropValues(drop, { tested: false, attention: true, notes }, now);
 }
 
@@ -101,10 +102,12 @@ function applyTests(
 
   if (failedIds.length > 0) return applyFailures(namedDrop, failedIds, now, outcomes);
   if (untestedIds.length > 0) {
-    outcomes.partlyTestedDrops.push(describeDrop(drop, `No result for ${formatList(untestedIds)}`));
+    outcomes.partlyTestedDrops.push(
+      buildPreviewItem(drop, `No result for ${formatList(untestedIds)}`),
+    );
   }
   if (drop.tested || untestedIds.length > 0) return null;
-  outcomes.passedDrops.push(describeDrop(drop, formatNames(namedDrop)));
+  outcomes.passedDrops.push(buildPreviewItem(drop, formatNames(namedDrop)));
   return applyDropValues(drop, { tested: true }, getTestedAt(latestTests, now));
 }
 

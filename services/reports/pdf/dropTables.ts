@@ -4,6 +4,7 @@ import { STAGES, type Drop } from '../../models/entities';
 import { NO_TYPE_LABEL, STAGE_LABELS } from '../../models/labels';
 import { formatCount } from '../../text/format';
 import type { ProjectReport } from '../reportData';
+import { wrapList, wrapText } from '../wrapText';
 import { renderLines } from './html';
 import {
   BODY_TEXT,
@@ -18,7 +19,6 @@ import {
 } from './pageLayout';
 import { prependTitle, type Block, type BlockGroup } from './paginate';
 import { buildSectionTitle, buildTable, type Column } from './tables';
-import { wrapList, wrapText } from '../wrapText';
 
 /** Holds a cable ID of the greatest length, with its comma, on one line. */
 const CABLE_ID_WIDTH = 210;

@@ -1,3 +1,5 @@
+import { sumBy } from '../../records/records';
+
 /** Markup that stays on one page, with its exact height in CSS pixels. */
 export interface Block {
   html: string;
@@ -16,7 +18,7 @@ export interface BlockGroup {
 export function joinBlocks(...blocks: Block[]): Block {
   return {
     html: blocks.map(({ html }) => html).join(''),
-    height: blocks.reduce((total, { height }) => total + height, 0),
+    height: sumBy(blocks, ({ height }) => height),
   };
 }
 

@@ -1,5 +1,6 @@
 import { formatCount, formatNumber } from '../../text/format';
 import type { ProjectReport } from '../reportData';
+import { wrapList, wrapText } from '../wrapText';
 import { renderLines } from './html';
 import {
   CABLE_ID_TEXT,
@@ -12,7 +13,6 @@ import {
 import type { Block, BlockGroup } from './paginate';
 import type { ReportPhoto, ReportPhotos } from './reportPhotos';
 import { buildSectionTitle } from './tables';
-import { wrapList, wrapText } from '../wrapText';
 
 const PHOTOS_PER_ROW = 2;
 

@@ -2,6 +2,7 @@ import { APP_NAME } from '../../models/labels';
 import { formatDocumentDate } from '../documentStyle';
 import type { PaperSize } from '../paperSize';
 import type { ProjectReport } from '../reportData';
+import { fitOnOneLine } from '../wrapText';
 import { buildAllDropTables, buildAttentionTables } from './dropTables';
 import { escapeHtml } from './html';
 import { getContentHeight, SMALL_TEXT } from './pageLayout';
@@ -10,7 +11,6 @@ import { buildPhotoGrid } from './photoGrid';
 import { buildReportCss } from './reportCss';
 import type { ReportPhotos } from './reportPhotos';
 import { renderSummaryPages } from './summaryPages';
-import { fitOnOneLine } from '../wrapText';
 
 const FOOTER_NAME_WIDTH = 460;
 

@@ -1,4 +1,6 @@
 import type { Services } from '../../device/types';
+import { removeFiles } from '../../files/fileAccess';
+import { getMediaUri } from '../../media/mediaFiles';
 import type { Drop, MediaItem } from '../../models/entities';
 import { UserError } from '../../models/errors';
 import { sortByKey } from '../../text/naturalOrder';
@@ -35,7 +37,7 @@ async function readDataUri(
   { fileSystem, imageProcessor }: PhotoServices,
   { displayPath }: MediaItem,
 ): Promise<string | null> {
-  const sourceUri = fileSystem.documentDirectoryUri + displayPath;
+  const sourceUri = getMediaUri(fileSystem, displayPath);
   if ((await fileSystem.getFileSize(sourceUri)) === null) return null;
   const { uri } = await imageProcessor
     .encodeImage(sourceUri, PHOTO_ENCODING)
@@ -45,7 +47,7 @@ async function readDataUri(
   try {
     return `data:image/jpeg;base64,${await fileSystem.readBase64(uri)}`;
   } finally {
-    await fileSystem.removeFile(uri);
+    await removeFiles(fileSystem, [uri]);
   }
 }
 
@@ -63,7 +65,9 @@ export async function loadReportPhotos(
     .slice(-MAX_REPORT_PHOTO_COUNT)
     .map((item) => ({
       item,
-      indexes: item.dropIds.flatMap((id) => dropIndexes.get(id) ?? []).sort((a, b) => a - b),
+      indexes: item.dropIds
+        .flatMap((id) => dropIndexes.get(id) ?? [])
+        .sort((left, right) => left - right),
     }))
     .sort((left, right) => (left.indexes[0] ?? 0) - (right.indexes[0] ?? 0));
 

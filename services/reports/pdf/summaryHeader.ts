@@ -1,10 +1,11 @@
 import { formatPercent } from '../../drops/completion';
-import { countStagesSince, getWeekStart } from '../../drops/stats';
+import { countStagesInWeek, getWeekStart } from '../../drops/stats';
 import { STAGES } from '../../models/entities';
 import { STAGE_LABELS } from '../../models/labels';
 import { formatNumber } from '../../text/format';
 import { formatDocumentDate } from '../documentStyle';
 import type { ProjectReport } from '../reportData';
+import { wrapText } from '../wrapText';
 import { renderLines, renderProgressBar } from './html';
 import {
   BAND_LINE_HEIGHT,
@@ -16,7 +17,6 @@ import {
   TITLE_TEXT,
 } from './pageLayout';
 import { joinBlocks, type Block } from './paginate';
-import { wrapText } from '../wrapText';
 
 /** The rest of the band is for the completion. */
 const TITLE_WIDTH = 500;
@@ -54,7 +54,7 @@ function buildFigures({ stats }: ProjectReport): Block {
 
 function buildStageCards({ stats, idfSections }: ProjectReport, date: Date): Block {
   const drops = idfSections.flatMap((section) => section.drops);
-  const weekCounts = countStagesSince(drops, getWeekStart(date));
+  const weekCounts = countStagesInWeek(drops, getWeekStart(date));
   const cards = STAGES.map((stage) => {
     const count = stats.stageCounts[stage];
     return [

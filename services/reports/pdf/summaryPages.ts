@@ -5,12 +5,12 @@ import { STAGES } from '../../models/entities';
 import { STAGE_LABELS } from '../../models/labels';
 import { formatNumber } from '../../text/format';
 import type { ProjectReport } from '../reportData';
+import { wrapText } from '../wrapText';
 import { renderLines, renderProgressBar } from './html';
 import { BODY_TEXT, CONTENT_WIDTH, getRowHeight, getTextWidth } from './pageLayout';
 import { paginate, prependTitle, type Block } from './paginate';
 import { buildSummaryHeader } from './summaryHeader';
 import { buildTable, type Column } from './tables';
-import { wrapText } from '../wrapText';
 
 const NUMBER_COLUMNS: Column[] = [
   { header: 'Drops', width: 50, align: 'right' },

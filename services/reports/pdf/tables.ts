@@ -1,3 +1,4 @@
+import { wrapText } from '../wrapText';
 import { renderLines } from './html';
 import {
   COLUMN_HEADER_HEIGHT,
@@ -7,7 +8,6 @@ import {
   TABLE_TITLE_TEXT,
 } from './pageLayout';
 import { joinBlocks, type Block, type BlockGroup } from './paginate';
-import { wrapText } from '../wrapText';
 
 /** The rest of the line is for the detail. */
 const TABLE_TITLE_WIDTH = 480;

@@ -3,6 +3,7 @@ import type { CellValue, DataValidation, Worksheet } from 'exceljs';
 import { isComplete } from '../../drops/completion';
 import type { Timestamp } from '../../models/entities';
 import { NO_TYPE_LABEL } from '../../models/labels';
+import { getColumnLetter } from '../../text/columnLetter';
 import type { ProjectReport } from '../reportData';
 import {
   DROP_SHEET_COLUMNS,
@@ -16,7 +17,7 @@ import { HIGHLIGHTS, type CellStyle } from './cellStyles';
 import { escapeCellText } from './cellText';
 import { buildColumns, COLUMN_FORMATS, joinCableIds } from './dropColumnFormats';
 import { countCellLines, getRowHeight } from './rowHeight';
-import { addHighlight, getColumnLetter, setHeaderRow, writeRow } from './sheetSetup';
+import { addHighlight, setHeaderRow, writeRow } from './sheetSetup';
 
 export const FIRST_DROP_ROW = 2;
 

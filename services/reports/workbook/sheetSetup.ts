@@ -93,11 +93,6 @@ export function addHighlight(
   });
 }
 
-/** `columnIndex` counts from 0. No sheet has more than 26 columns. */
-export function getColumnLetter(columnIndex: number): string {
-  return String.fromCharCode(65 + columnIndex);
-}
-
 export async function serializeWorkbook(
   workbook: Workbook,
   { title, date }: DocumentInfo,

@@ -3,6 +3,7 @@ import type { Worksheet } from 'exceljs';
 import { sumStats, type DropStats } from '../../drops/stats';
 import { STAGES } from '../../models/entities';
 import { STAGE_LABELS } from '../../models/labels';
+import { getColumnLetter } from '../../text/columnLetter';
 import {
   CELL_STYLES,
   COUNT_FORMAT,
@@ -13,7 +14,7 @@ import {
 } from './cellStyles';
 import { escapeCellText } from './cellText';
 import { countCellLines, getRowHeight } from './rowHeight';
-import { addHighlight, getColumnLetter, writeRow, type StyledCell } from './sheetSetup';
+import { addHighlight, writeRow, type StyledCell } from './sheetSetup';
 import {
   buildMeasureFormula,
   buildPercentFormula,

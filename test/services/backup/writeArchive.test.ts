@@ -1,13 +1,13 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 
 import {
   createBackup,
   selectBackupStatus,
   shareProject,
 } from '../../../contexts/store/backupThunks';
-import { CancelledError } from '../../../services/tasks/progress';
 import { SAVE_FAILED_MESSAGE } from '../../../services/models/errors';
 import { applyChangeSet } from '../../../services/records/changeSet';
+import { CancelledError } from '../../../services/tasks/progress';
 import {
   createMediaFileSystem,
   createPhone,
@@ -62,6 +62,33 @@ test('a project shared without photos has only the files of its plans', async ()
     'media/project1/plan1.jpg',
     'media/project1/plan1-thumbnail.jpg',
   ]);
+});
+
+describe('the original of an image, which can hold location tags', () => {
+  const ORIGINAL_PATH = 'media/project1/image1-original.jpg';
+
+  async function readArchivedOriginal(kind, action) {
+    const item = builders.buildTestMediaItem({ id: 'image1', kind, filePath: ORIGINAL_PATH });
+    const phone = await createPhone(builders.buildTestRecords({ mediaItems: [item] }));
+    await phone.store.dispatch(action);
+    return strFromU8(unzipSync(getLastSharedBytes(phone))[ORIGINAL_PATH]);
+  }
+
+  test('is replaced by the display copy in a shared project, once it is a photo', async () => {
+    expect(await readArchivedOriginal('photo', shareProject('project1', EVERYTHING))).toBe(
+      'Image at media/project1/image1.jpg',
+    );
+  });
+
+  test('is in a shared project while it is a plan', async () => {
+    expect(await readArchivedOriginal('floorplan', shareProject('project1', EVERYTHING))).toBe(
+      `Image at ${ORIGINAL_PATH}`,
+    );
+  });
+
+  test('is in a backup', async () => {
+    expect(await readArchivedOriginal('photo', createBackup())).toBe(`Image at ${ORIGINAL_PATH}`);
+  });
 });
 
 test('sharing a project does not count as a backup', async () => {

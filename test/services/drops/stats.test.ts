@@ -1,6 +1,6 @@
 import {
   calculateStats,
-  countStagesSince,
+  countStagesInWeek,
   getWeekStart,
   sumStats,
 } from '../../../services/drops/stats';
@@ -31,19 +31,27 @@ test('the week starts on the local Monday when UTC is already in the next week',
   expect(getWeekStart(sundayEvening)).toBe('2026-01-05T06:00:00.000Z');
 });
 
-test('counts the stages set at or after a time, and no stage without a date', () => {
-  const since = '2026-01-05T06:00:00.000Z';
-  const stageCompletedAt = { roughPulled: '2026-01-05T05:59:59.999Z', terminated: since };
+test('counts the stages set from the start of the week, and no stage without a date', () => {
+  const weekStart = '2026-01-05T06:00:00.000Z';
+  const stageCompletedAt = { roughPulled: '2026-01-05T05:59:59.999Z', terminated: weekStart };
   const drop = buildTestDrop({
     roughPulled: true,
     terminated: true,
     tested: true,
     stageCompletedAt,
   });
-  expect(countStagesSince([drop], since)).toEqual({
+  expect(countStagesInWeek([drop], weekStart)).toEqual({
     roughPulled: 0,
     terminated: 1,
     tested: 0,
     patched: 0,
   });
+});
+
+test('does not count a stage that a fast clock dated after the week', () => {
+  const drop = buildTestDrop({
+    tested: true,
+    stageCompletedAt: { tested: '2026-01-12T06:00:00.000Z' },
+  });
+  expect(countStagesInWeek([drop], '2026-01-05T06:00:00.000Z').tested).toBe(0);
 });

@@ -4,7 +4,7 @@ import { generateRecords } from '../../../dev/sampleData/generateRecords';
 import { planWorkbookCopy } from '../../../services/import/appWorkbook/planWorkbookCopy';
 import { isExportOfProject } from '../../../services/import/appWorkbook/planWorkbookUpdate';
 import { listNamedDrops } from '../../../services/import/namedDrops';
-import { FLAG_FIELDS } from '../../../services/reports/workbookLayout';
+import { DROP_FLAGS } from '../../../services/models/entities';
 import {
   buildTestDrop,
   buildTestDrops,
@@ -103,7 +103,7 @@ describe('a workbook of another project', () => {
       cableIds: fc.array(createNameArbitrary(30), { minLength: 1, maxLength: 4 }),
       location: createTextArbitrary(60),
       notes: createTextArbitrary(200),
-      ...Object.fromEntries(FLAG_FIELDS.map((field) => [field, fc.boolean()])),
+      ...Object.fromEntries(DROP_FLAGS.map((field) => [field, fc.boolean()])),
     });
     const rowsArbitrary = fc.array(fc.tuple(dropArbitrary, fc.nat(3), fc.nat(3)), {
       maxLength: 12,
@@ -117,7 +117,7 @@ describe('a workbook of another project', () => {
             drop.cableIds,
             drop.location,
             drop.notes,
-            FLAG_FIELDS.map((field) => drop[field]),
+            DROP_FLAGS.map((field) => drop[field]),
           ]),
         )
         .sort();

@@ -24,6 +24,16 @@ test('clearing removes only the shared files that are older than a day', async (
   expect(fileSystem.listFileUris(fileSystem.cacheDirectoryUri)).toEqual([recentUri]);
 });
 
+test('clearing removes a file that was shared while the clock was far ahead', async () => {
+  const services = createFakeServices();
+  services.fileSystem.addFile(createSharedFileUri(services, 'backup.zip'), 'backup');
+  services.clock.advanceTime(-1000 * HOUR_MS);
+
+  await clearOldSharedFiles(services);
+
+  expect(services.fileSystem.listFileUris(services.fileSystem.cacheDirectoryUri)).toEqual([]);
+});
+
 test.each(['listDirectory', 'removeDirectory'] as const)(
   'clearing resolves when %s rejects',
   async (operation) => {

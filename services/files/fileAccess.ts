@@ -2,6 +2,11 @@ import type { FileReader, FileSystem, FileWriter } from '../device/types';
 
 const CHUNK_BYTES = 1024 * 1024;
 
+/** For files that nothing refers to, so a failure is harmless. It never rejects. */
+export async function removeFiles(fileSystem: FileSystem, uris: readonly string[]): Promise<void> {
+  await Promise.allSettled(uris.map((uri) => fileSystem.removeFile(uri)));
+}
+
 export async function withFileReader<Result>(
   fileSystem: FileSystem,
   uri: string,
@@ -34,7 +39,7 @@ export async function withFileWriter(
     if (size !== byteCount) throw new Error(`Wrote ${size} of ${byteCount} bytes to ${uri}`);
     return size;
   } catch (error) {
-    await fileSystem.removeFile(uri).catch(() => undefined);
+    await removeFiles(fileSystem, [uri]);
     throw error;
   }
 }
