@@ -1,8 +1,9 @@
 import type { Project } from '../models/entities';
 import { isEmptyChangeSet } from '../records/changeSet';
-import { findById, type Records } from '../records/records';
+import { findById, getProjectContents, type Records } from '../records/records';
 import type { Archive } from './archive';
 import { planRestore } from './planRestore';
+import { listUsedDropTypeIds } from './projectRecords';
 
 /** `add` makes a copy of a project that the phone already has. */
 export type RestoreChoice = 'merge' | 'add' | 'skip';
@@ -28,7 +29,19 @@ export function listChosenIds(choices: RestoreChoices, choice: RestoreChoice): s
   return Object.keys(choices).filter((projectId) => choices[projectId] === choice);
 }
 
-/** Whether the archive adds a drop type, template or empty group when every project is skipped. */
-export function hasNewGlobalRecords(records: Records, archive: Archive): boolean {
-  return !isEmptyChangeSet(planRestore(records, archive, new Set(), () => '').changeSet);
+/**
+ * Whether the archive has a drop type, template or empty group to add when no project is added.
+ * The types of `mergedProjectIds` do not count, since each merge adds those that it needs.
+ */
+export function hasNewGlobalRecords(
+  records: Records,
+  archive: Archive,
+  mergedProjectIds: readonly string[] = [],
+): boolean {
+  const mergedTypeIds = new Set(
+    mergedProjectIds.flatMap((id) => listUsedDropTypeIds(getProjectContents(archive.records, id))),
+  );
+  const { changeSet } = planRestore(records, archive, new Set(), () => '');
+  const put = changeSet.dropTypes?.put?.filter(({ id }) => !mergedTypeIds.has(id));
+  return !isEmptyChangeSet({ ...changeSet, dropTypes: { put } });
 }

@@ -33,6 +33,12 @@ describe('new drops', () => {
     expect(plan.newRecords).toMatchObject({ idfCount: 0, dropTypeCount: 0 });
   });
 
+  it('are listed in the preview under the stored spelling of their IDF', () => {
+    const { plan } = importPullSheet(records, ['Jack,IDF', 'B1,idf-1']);
+
+    expect(plan.newRecords.dropItems).toEqual([{ subject: 'B1', detail: 'No type · IDF-1' }]);
+  });
+
   it('put a new IDF after the existing ones', () => {
     expect(importPullSheet(records, ['Jack,IDF', 'B1,MDF']).idfs[2]).toMatchObject({
       name: 'MDF',
