@@ -39,13 +39,13 @@ const MAX_HEADER_LENGTH = 60;
 const HEADER_PATTERN_SOURCES: Record<ColumnRole, string[]> = {
   cableId: [
     `(new)?(cable|cbl|wire)${IDENTIFIER}{1,2}`,
-    `(cable|jack|port|drop|data|label|outlet|id)${IDENTIFIER}?([1-9]|[a-d])${IDENTIFIER}?`,
-    `(data|network)?(jack|drop|outlet|socket|label|wao|faceplate|run|circuit|link)${IDENTIFIER}{0,2}|cable`,
+    `(cable|jack|port|drop|data|voice|phone|label|outlet|id)${IDENTIFIER}?([1-9]|[a-d])${IDENTIFIER}?`,
+    `(data|network|voice|phone)?(jack|drop|outlet|socket|label|wao|faceplate|run|circuit|link)${IDENTIFIER}{0,2}|(data|voice|phone)cable${IDENTIFIER}?|cable`,
     `(device|camera|ap|wap|port)${IDENTIFIER}|id|ids|identifier|tag`,
     'number|no|ref|reference|cables|jacks|port',
   ],
   idf: [
-    `(serving|source|from|home|homerun)?${CLOSET}(${IDENTIFIER}|location|room)?`,
+    `(serving|source|from|home|homerun)?${CLOSET}{1,2}(${IDENTIFIER}|location|room)?`,
     `(cabinet|headend|homerun|homerunto|servedfrom|fedfrom|distributor)${IDENTIFIER}?`,
     '(source|origin|from)(room|location)?',
   ],
@@ -63,11 +63,13 @@ const HEADER_PATTERN_SOURCES: Record<ColumnRole, string[]> = {
   roughPulled: [
     `(date|cable)?(rough|roughin|roughedin|roughpull|roughpulled|pull|pulled)${STAGE_SUFFIX}`,
   ],
-  terminated: [`(date|cable)?(term|termd|termed|terminate|terminated|termination)${STAGE_SUFFIX}`],
+  terminated: [
+    `(date|cable)?(term|termd|termed|terminate|terminated|termination|trimout|trimmedout)${STAGE_SUFFIX}`,
+  ],
   tested: [`(date|cable)?(test|tested|testing|certified)${STAGE_SUFFIX}`],
   patched: [`(date)?(patched|patching)${STAGE_SUFFIX}`, `patch${STAGE_SUFFIX}`],
   attention: ['(needs)?attention|attn|flag|flagged'],
-  result: ['(test|overall)?(summary|results?)|passfail'],
+  result: ['(test|overall)?(summary|results?)|passfail', '(test|overall)status'],
   testDate: [
     '(test)?(date|datetime|dateandtime|time|timestamp)|(date|time|datetime)(tested|oftest)|tested(on|at)',
   ],

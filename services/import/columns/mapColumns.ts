@@ -17,6 +17,7 @@ interface Candidate {
 }
 
 const SMALL_COUNT = /^[1-9]\d?$/;
+const SERVICE_PREFIX = /^(data|voice|phone)/;
 const CABLE_MEDIUM = /^(cat ?-?[3-8]|om[1-5]|os[12]|rg-? ?\d|fib(er|re)|coax)/i;
 
 function listCandidates(headerKeys: readonly string[], role: ColumnRole): Candidate[] {
@@ -44,12 +45,18 @@ function rateValues(candidate: Candidate, rows: readonly SheetRow[]) {
   return candidate.rank >= GENERIC_CABLE_RANK ? 'impossible' : 'unlikely';
 }
 
-/** True for `Cable 2` beside `Cable 1` or `Cable`, and for a repeated name nearby with other IDs. */
+const isServiceColumn = ({ headerKey }: Candidate) => SERVICE_PREFIX.test(headerKey);
+
+/**
+ * True for `Cable 2` beside `Cable 1` or `Cable`, for `Voice jack` beside `Data jack`, and for a
+ * repeated name nearby with other IDs.
+ */
 function isSameSet(best: Candidate, other: Candidate, rows: readonly SheetRow[]): boolean {
   if (other.headerKey === best.headerKey) {
     const isNearby = Math.abs(other.columnIndex - best.columnIndex) < MAX_DROP_SIZE;
     return isNearby && listValues(other, rows).join() !== listValues(best, rows).join();
   }
+  if (other.rank === best.rank && [best, other].every(isServiceColumn)) return true;
   if (other.rank !== NUMBERED_CABLE_RANK) return `${other.headerKey}2` === best.headerKey;
   const stem = best.rank === NUMBERED_CABLE_RANK ? best.headerKey.slice(0, 2) : best.headerKey;
   return other.headerKey.startsWith(stem);

@@ -38,7 +38,7 @@ export interface TestResults {
 
 export const REQUIRED_RESULT_ROLES = ['cableId', 'result'] as const;
 const MAX_TEST_COUNT = MAX_DROPS_PER_PROJECT * MAX_DROP_SIZE;
-const RESULT = /^\*? ?(pass|fail)(ed)? ?\*?$/i;
+const RESULT = /^(\*|marginal)? ?(p|f|pass|passed|fail|failed) ?\*?$/i;
 
 export function detectResultTables(sheets: readonly Sheet[]): Table[] {
   return detectTables(sheets, TEST_RESULT_ROLES, REQUIRED_RESULT_ROLES);
@@ -82,7 +82,7 @@ export function readTestResults(tables: readonly Table[]): TestResults {
     return {
       cableId: normalizeLine(getCellText(listCells(row, 'cableId').find(isFilled))),
       idfName: readLine(row, 'idf') || null,
-      hasPassed: /pass/i.test(readLine(row, 'result')),
+      hasPassed: /^p$|pass/i.test(readLine(row, 'result')),
       times,
     };
   });

@@ -33,6 +33,7 @@ describe('header names', () => {
     ['Room / Area', 'location'],
     ['Rm. No', 'location'],
     ['IDF/MDF', 'idf'],
+    ['Closet/IDF', 'idf'],
     ['Comm Room', 'idf'],
     ['TR #', 'idf'],
     ['IDF Location', 'idf'],
@@ -44,6 +45,21 @@ describe('header names', () => {
 
     expect(drops).toMatchObject([{ [field]: 'Value' }]);
   });
+
+  it('reads Trim out as Terminated', async () => {
+    const { drops } = await importLines('Cable ID,Trim Out', 'A-01,X');
+
+    expect(drops).toMatchObject([{ terminated: true }]);
+  });
+
+  it.each(['Data Jack #,Voice Jack #', 'Data 1,Voice 1', 'Data Cable ID,Phone Cable ID'])(
+    'reads both of %s as the cables of one drop',
+    async (headerNames) => {
+      const { cableIds } = await importLines(`${headerNames},Room`, 'D1,V1,101', ',V2,102');
+
+      expect(cableIds).toEqual(['D1+V1', 'V2']);
+    },
+  );
 
   it('prefers a column of labels to a row counter', async () => {
     const { cableIds } = await importLines('Drop #,Label', '1,A-01', '2,A-02');

@@ -44,12 +44,21 @@ describe('a result', () => {
     ['PASS*', true],
     ['*PASS', true],
     ['pass', true],
+    ['Marginal Pass', true],
+    ['P', true],
+    ['F', false],
     ['FAIL', false],
     ['FAIL*', false],
   ])('%s sets Tested to %s', (result, isTested) => {
     const { drops } = importResults(singleRecords, ['Cable ID,Test Summary', `A1,${result}`]);
 
     expect(drops).toMatchObject([{ tested: isTested, attention: !isTested }]);
+  });
+
+  it.each(['Overall Status', 'Test Status'])('is found under %s', (headerName) => {
+    const { drops } = importResults(singleRecords, [`Cable ID,${headerName}`, 'A1,PASS']);
+
+    expect(drops).toMatchObject([{ tested: true }]);
   });
 
   it('that is neither a pass nor a failure is reported', () => {
