@@ -31,7 +31,7 @@ export function BackupReminder() {
               ? `Last backup: ${formatDay(lastBackupAt, clock.now())}`
               : 'This phone has the only copy'
           }
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
         />
       </View>
       <IconButton

@@ -13,11 +13,11 @@ import { ListRow } from '../ui/ListRow';
 import { navigateBack } from '../ui/navigation';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TaskFooter } from '../ui/TaskFooter';
+import { useTask } from '../ui/useTask';
 import { ContentsSummary } from './ContentsSummary';
 import { SharedArchiveScreen } from './SharedArchiveScreen';
-import { TaskFooter } from './TaskFooter';
 import { useLastBackupText } from './useLastBackupText';
-import { useTask } from './useTask';
 
 export function BackupScreen() {
   const dispatch = useAppDispatch();

@@ -15,19 +15,19 @@ export function BackupSection() {
           icon="shield-check-outline"
           title="Back up everything"
           description={lastBackupText}
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
         />
         <LinkRow
           icon="backup-restore"
           title="Restore"
           description="Open a backup or a shared project"
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
         <LinkRow
           icon="history"
           title="Snapshots"
           description="Automatic copies on this phone"
-          onPress={() => router.push('/snapshots')}
+          onPress={() => router.navigate('/snapshots')}
         />
       </ListCard>
     </>

@@ -15,11 +15,11 @@ import { AppButton } from '../ui/AppButton';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TaskFooter } from '../ui/TaskFooter';
 import { showToast } from '../ui/toast';
+import { useTask } from '../ui/useTask';
 import { ArchiveOverview } from './ArchiveOverview';
 import { RestoreProjectList } from './RestoreProjectList';
-import { TaskFooter } from './TaskFooter';
-import { useTask } from './useTask';
 
 interface RestorePreviewScreenProps {
   archive: Archive;

@@ -4,8 +4,8 @@ import { AppButton } from '../ui/AppButton';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TaskFooter } from '../ui/TaskFooter';
 import { RestoreFileFlow } from './RestoreFileFlow';
-import { TaskFooter } from './TaskFooter';
 import { useArchiveSource } from './useArchiveSource';
 
 export function RestoreScreen() {
@@ -21,7 +21,7 @@ export function RestoreScreen() {
           <AppButton
             variant="text"
             label="Use a snapshot instead"
-            onPress={() => router.push('/snapshots')}
+            onPress={() => router.navigate('/snapshots')}
           />
         </TaskFooter>
       }

@@ -14,10 +14,10 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SwitchRow } from '../ui/SwitchRow';
+import { TaskFooter } from '../ui/TaskFooter';
+import { useTask } from '../ui/useTask';
 import { ContentsSummary } from './ContentsSummary';
 import { SharedArchiveScreen } from './SharedArchiveScreen';
-import { TaskFooter } from './TaskFooter';
-import { useTask } from './useTask';
 
 export function ShareProjectScreen() {
   const dispatch = useAppDispatch();

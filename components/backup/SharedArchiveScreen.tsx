@@ -1,10 +1,7 @@
 import { useServices } from '../../contexts/ServicesContext';
-import {
-  ARCHIVE_MIME_TYPE,
-  openShareSheet,
-  type SharedArchive,
-} from '../../services/backup/shareArchive';
+import { ARCHIVE_MIME_TYPE, type SharedArchive } from '../../services/backup/shareArchive';
 import { countMedia, listMediaPhrases } from '../../services/backup/summary';
+import { openShareSheet } from '../../services/sharing/sharedFiles';
 import { formatFileSize } from '../../services/text/fileSize';
 import { formatList } from '../../services/text/format';
 import { AppButton } from '../ui/AppButton';

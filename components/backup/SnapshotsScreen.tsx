@@ -2,15 +2,14 @@ import { router } from 'expo-router';
 
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
-import { ListCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TaskFooter } from '../ui/TaskFooter';
 import { RestorePreviewScreen } from './RestorePreviewScreen';
 import { SetAsideSection } from './SetAsideSection';
-import { SnapshotRow } from './SnapshotRow';
-import { TaskFooter } from './TaskFooter';
+import { SnapshotList } from './SnapshotList';
 import { useArchiveSource } from './useArchiveSource';
 import { useSnapshotList } from './useSnapshotList';
 
@@ -44,7 +43,7 @@ export function SnapshotsScreen() {
           title="No snapshots yet"
           message="The app takes one when you leave it after a change, and before you delete a project, import or merge."
         >
-          <AppButton label="Back up everything" onPress={() => router.push('/backup')} />
+          <AppButton label="Back up everything" onPress={() => router.navigate('/backup')} />
         </EmptyState>
       )}
       {snapshots.length > 0 && (
@@ -53,16 +52,7 @@ export function SnapshotsScreen() {
             Bring back a deleted project or an earlier state of one. Snapshots stay on this phone,
             so they do not replace a backup.
           </AppText>
-          <ListCard>
-            {snapshots.map((snapshot) => (
-              <SnapshotRow
-                key={snapshot.name}
-                snapshot={snapshot}
-                disabled={task.isPending}
-                onSelect={selectSnapshot}
-              />
-            ))}
-          </ListCard>
+          <SnapshotList snapshots={snapshots} disabled={task.isPending} onSelect={selectSnapshot} />
         </>
       )}
       <SetAsideSection files={setAsideFiles} />

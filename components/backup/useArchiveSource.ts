@@ -4,13 +4,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { Archive } from '../../services/backup/archive';
 import { openArchive } from '../../services/backup/openArchive';
 import { openSnapshot } from '../../services/backup/openSnapshot';
-import type { FileSystem } from '../../services/device/types';
-import { useTask } from './useTask';
-
-/** The picker's copy can be as large as all the media on the phone. */
-function removePickedFile(fileSystem: FileSystem, uri: string): Promise<void> {
-  return fileSystem.removeFile(uri).catch(() => undefined);
-}
+import { removeFiles } from '../../services/files/fileAccess';
+import { useTask } from '../ui/useTask';
 
 /** Opens a picked file or a snapshot, and holds it until `closeArchive` or the screen closes. */
 export function useArchiveSource() {
@@ -21,7 +16,8 @@ export function useArchiveSource() {
 
   useEffect(() => {
     if (!pickedUri) return undefined;
-    return () => void removePickedFile(fileSystem, pickedUri);
+    // The picker's copy can be as large as all the media on the phone.
+    return () => void removeFiles(fileSystem, [pickedUri]);
   }, [fileSystem, pickedUri]);
 
   function pickArchive(): void {
@@ -32,7 +28,7 @@ export function useArchiveSource() {
         const archive = await openArchive(fileSystem, file.uri, observer);
         setSource({ archive, pickedUri: file.uri });
       } catch (error) {
-        await removePickedFile(fileSystem, file.uri);
+        await removeFiles(fileSystem, [file.uri]);
         throw error;
       }
     });

@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { listSnapshots, type SnapshotSummary } from '../../services/backup/openSnapshot';
 import { listSetAsideFiles, type SetAsideFile } from '../../services/backup/rawData';
 
-export interface SnapshotList {
+interface SnapshotListing {
   status: 'loading' | 'loaded' | 'failed';
   snapshots: SnapshotSummary[];
   setAsideFiles: SetAsideFile[];
@@ -12,9 +12,9 @@ export interface SnapshotList {
 
 const NO_FILES = { snapshots: [], setAsideFiles: [] };
 
-export function useSnapshotList(): SnapshotList {
+export function useSnapshotList(): SnapshotListing {
   const { fileSystem } = useServices();
-  const [list, setList] = useState<SnapshotList>({ status: 'loading', ...NO_FILES });
+  const [list, setList] = useState<SnapshotListing>({ status: 'loading', ...NO_FILES });
 
   useEffect(() => {
     Promise.all([listSnapshots(fileSystem), listSetAsideFiles(fileSystem)]).then(

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import type { BulkBatch } from '../../services/bulk/bulkBatch';
 import { formatCableIds } from '../../services/drops/cableIds';
 import { getSizeLabel } from '../../services/models/labels';
-import { formatCount, formatNumber } from '../../services/text/format';
+import { formatCount } from '../../services/text/format';
 import { AppText } from '../ui/AppText';
-import { SummaryCard } from '../ui/Card';
+import { SummaryCard, SummaryHeadline } from '../ui/SummaryCard';
 import { createThemedStyles, SPACING } from '../ui/theme';
 
 /** Longer IDs get a line each, where they would otherwise break at their dashes. */
@@ -43,12 +43,10 @@ export function BatchSummary({ batch }: { batch: BulkBatch | null }) {
   const groups = batch?.groups ?? [];
   return (
     <SummaryCard style={styles.card}>
-      <AppText color="onSummarySurfaceVariant" aria-live="polite" style={styles.total}>
-        <AppText variant="largeNumber" color="onSummarySurface">
-          {formatNumber(groups.length)}
-        </AppText>{' '}
-        {batch ? describeGroups(groups) : 'drops to create'}
-      </AppText>
+      <SummaryHeadline
+        count={groups.length}
+        text={batch ? describeGroups(groups) : 'drops to create'}
+      />
       <View style={styles.rule} />
       <DropLine label="First" cableIds={groups[0]} />
       <DropLine label="Last" cableIds={groups.at(-1)} />
@@ -58,7 +56,7 @@ export function BatchSummary({ batch }: { batch: BulkBatch | null }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm },
-  total: { lineHeight: 34 },
+
   rule: { height: 1, backgroundColor: colors.summaryOutline },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   lineLabel: { minWidth: 40 },

@@ -3,8 +3,8 @@ import type { BulkBatch } from '../../services/bulk/bulkBatch';
 import type { Numbering } from '../../services/bulk/bulkRange';
 import type { Template } from '../../services/models/entities';
 import { formatCount, formatNumber } from '../../services/text/format';
+import { InitialStagesField } from '../drops/InitialStagesField';
 import { SizeControl } from '../drops/SizeControl';
-import { StageButtons } from '../drops/StageButtons';
 import { TypeAndIdfFields } from '../editor/TypeAndIdfFields';
 import { ArchivedBanner } from '../projects/ArchivedBanner';
 import { AppButton } from '../ui/AppButton';
@@ -12,7 +12,6 @@ import { navigateBack } from '../ui/navigation';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { BatchSummary } from './BatchSummary';
 import { ConflictCard } from './ConflictCard';
@@ -39,7 +38,7 @@ export function BulkCreateScreen({ template }: { template?: Template }) {
   const { name: projectName, archived: isReadOnly } = useProject();
   const form = useBulkForm(template);
   const { input, batch, changeInput } = form;
-  const { stageFlags } = input;
+
   const conflicts = batch?.conflicts ?? [];
 
   const applyTemplate = ({ size, dropTypeId, defaultFlags }: Template) =>
@@ -96,13 +95,10 @@ export function BulkCreateScreen({ template }: { template?: Template }) {
       <BatchSummary batch={batch} />
       {batch && <ShortDropNotice batch={batch} size={input.size} />}
       {conflicts.length > 0 && <ConflictCard conflicts={conflicts} idfId={input.idfId} />}
-      <SectionHeader title="Stages already done" />
-      <StageButtons
-        values={stageFlags}
+      <InitialStagesField
+        value={input.stageFlags}
+        onChange={(stageFlags) => changeInput({ stageFlags })}
         disabled={isReadOnly}
-        onToggle={(stage) =>
-          changeInput({ stageFlags: { ...stageFlags, [stage]: !stageFlags[stage] } })
-        }
       />
       {form.discardDialog}
     </Screen>

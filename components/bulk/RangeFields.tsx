@@ -3,7 +3,7 @@ import { View, type TextInput } from 'react-native';
 
 import type { BulkPreview } from '../../services/bulk/bulkPreview';
 import type { BulkRange } from '../../services/bulk/bulkRange';
-import { FieldRow, useFieldStyle } from '../editor/FieldRow';
+import { FieldRow, useFieldStyle } from '../ui/FieldRow';
 import { TextField } from '../ui/TextField';
 
 const RANGE_FIELDS = [

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { useAppSelector } from '../../contexts/store/hooks';
-import { selectDrops, selectDropTypes, selectTemplates } from '../../contexts/store/selectors';
-import { describeTemplate } from '../../services/drops/templates';
+import { selectDrops } from '../../contexts/store/selectors';
+import { TemplatePickerSheet } from '../pickers/TemplatePickerSheet';
 import { AppButton } from '../ui/AppButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,8 +12,7 @@ import { LinkRow, ListRow } from '../ui/ListRow';
 
 export function AddDropsMenu({ onDismiss }: { onDismiss: () => void }) {
   const { id: projectId } = useProject();
-  const templates = useAppSelector(selectTemplates);
-  const dropTypes = useAppSelector(selectDropTypes);
+
   const hasDrops = useAppSelector((state) => selectDrops(state, projectId).length > 0);
   const [showsTemplates, setShowsTemplates] = useState(false);
 
@@ -24,25 +23,18 @@ export function AddDropsMenu({ onDismiss }: { onDismiss: () => void }) {
 
   if (showsTemplates) {
     return (
-      <BottomSheet title="Choose a template" onDismiss={onDismiss}>
-        {templates.map((template) => (
-          <ListRow
-            key={template.id}
-            title={template.name}
-            description={describeTemplate(template, dropTypes)}
-            onPress={() => openRoute(`drop/new?templateId=${template.id}`)}
-          />
-        ))}
-        {templates.length === 0 && (
-          <EmptyState
-            icon="content-copy"
-            title="No templates yet"
-            message="Set up a drop and save it as a template to reuse it on any project."
-          >
-            <AppButton label="Set up a drop" onPress={() => openRoute('drop/new')} />
-          </EmptyState>
-        )}
-      </BottomSheet>
+      <TemplatePickerSheet
+        onSelect={({ id }) => openRoute(`drop/new?templateId=${id}`)}
+        onDismiss={onDismiss}
+      >
+        <EmptyState
+          icon="content-copy"
+          title="No templates yet"
+          message="Set up a drop and save it as a template to reuse it on any project."
+        >
+          <AppButton label="Set up a drop" onPress={() => openRoute('drop/new')} />
+        </EmptyState>
+      </TemplatePickerSheet>
     );
   }
   return (

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { addReasonToDrops } from '../../contexts/store/dropThunks';
@@ -24,6 +25,9 @@ export function AttentionPrompt({ drops, onDismiss }: AttentionPromptProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id: projectId } = useProject();
+
+  // Above the search keyboard it would leave no room for the rows.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function addReason(reason: AttentionReason) {
     dispatch(addReasonToDrops(projectId, collectIds(drops), reason))

@@ -7,7 +7,7 @@ import { selectDrops } from '../../contexts/store/selectors';
 import { UndoLine } from '../drops/UndoLine';
 import { ArchivedBanner } from '../projects/ArchivedBanner';
 import { Screen } from '../ui/Screen';
-import { createThemedStyles, SPACING } from '../ui/theme';
+import { createThemedStyles } from '../ui/theme';
 import { AddDropsMenu } from './AddDropsMenu';
 import { AttentionPrompt } from './AttentionPrompt';
 import { DropListHeader } from './DropListHeader';
@@ -35,6 +35,7 @@ export function DropListScreen() {
   return (
     <Screen
       layout="fill"
+      avoidsKeyboard
       header={
         <DropListHeader
           rowCount={rows.length}
@@ -43,11 +44,7 @@ export function DropListScreen() {
         />
       }
     >
-      {project.archived && (
-        <View style={styles.banner}>
-          <ArchivedBanner />
-        </View>
-      )}
+      <ArchivedBanner hasMargins />
       <DropSearchBar canAdd={!project.archived && !selectedDrops} onAdd={openAddMenu} />
       {hasDrops && <FilterChips />}
       <UndoLine style={hasDrops && styles.undoLine}>
@@ -87,7 +84,6 @@ export function DropListScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   undoLine: { borderBottomWidth: 1, borderColor: colors.outlineVariant },
   rows: { flex: 1 },
 }));

@@ -2,17 +2,15 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { toggleStage } from '../../contexts/store/dropThunks';
-import { useAppDispatch } from '../../contexts/store/hooks';
 import { formatCableIds } from '../../services/drops/cableIds';
 import { isComplete } from '../../services/drops/completion';
 import type { SelectionAction } from '../../services/drops/selection';
 import type { Drop } from '../../services/models/entities';
 import { DropHeading, useDropHint } from '../drops/DropHeading';
-import { StageBars, StageButtons } from '../drops/StageButtons';
+import { DropStageButtons } from '../drops/DropStageButtons';
+import { StageBars } from '../drops/StageButtons';
 import { ChoiceMark } from '../ui/ChoiceRow';
 import { createThemedStyles, SPACING } from '../ui/theme';
-import { showErrorToast } from '../ui/toast';
 import { Touchable } from '../ui/Touchable';
 import { AttentionSwipe } from './AttentionSwipe';
 
@@ -40,7 +38,7 @@ export const DropRow = memo(function DropRow({
   onChangeSelection,
 }: DropRowProps) {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+
   const { haptics } = useServices();
   const hint = useDropHint(drop);
   const label = formatCableIds(drop.cableIds);
@@ -95,16 +93,7 @@ export const DropRow = memo(function DropRow({
         </Touchable>
         {!isSelecting && (
           <View style={styles.stages}>
-            <StageButtons
-              values={drop}
-              subject={label}
-              isComplete={isComplete(drop)}
-              disabled={isReadOnly}
-              onToggle={(stage) =>
-                void dispatch(toggleStage(drop.projectId, drop.id, stage)).catch(showErrorToast)
-              }
-              onLongPress={extendSelection}
-            />
+            <DropStageButtons drop={drop} disabled={isReadOnly} onLongPress={extendSelection} />
           </View>
         )}
       </View>

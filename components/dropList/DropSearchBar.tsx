@@ -1,9 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { selectDropQuery, setSearchText } from '../../contexts/store/dropListSettings';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
-import { AppButton } from '../ui/AppButton';
+import { AppButton, ButtonRow } from '../ui/AppButton';
 import { SearchField } from '../ui/SearchField';
 import { SPACING } from '../ui/theme';
 
@@ -15,7 +15,7 @@ export function DropSearchBar({ canAdd, onAdd }: { canAdd: boolean; onAdd: () =>
   const searchText = useAppSelector((state) => selectDropQuery(state, projectId).searchText);
   const { width, fontScale } = useWindowDimensions();
   return (
-    <View style={styles.bar}>
+    <ButtonRow style={styles.bar}>
       <SearchField
         label="Search drops"
         placeholder={
@@ -26,11 +26,11 @@ export function DropSearchBar({ canAdd, onAdd }: { canAdd: boolean; onAdd: () =>
         style={styles.field}
       />
       <AppButton compact icon="plus" label="Add" disabled={!canAdd} onPress={onAdd} />
-    </View>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  bar: { paddingHorizontal: SPACING.lg },
   field: { flex: 1 },
 });

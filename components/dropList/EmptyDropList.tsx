@@ -5,7 +5,7 @@ import { useProject } from '../../contexts/ProjectContext';
 import { resetDropFilters } from '../../contexts/store/dropListSettings';
 import { useAppDispatch } from '../../contexts/store/hooks';
 import { AppButton } from '../ui/AppButton';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState, NoMatches } from '../ui/EmptyState';
 
 interface EmptyDropListProps {
   hasDrops: boolean;
@@ -18,17 +18,10 @@ export function EmptyDropList({ hasDrops, onAdd }: EmptyDropListProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {hasDrops ? (
-        <EmptyState
-          icon="magnify"
-          title="No matches"
+        <NoMatches
           message="No drop fits this search and these filters."
-        >
-          <AppButton
-            variant="outlined"
-            label="Clear filters"
-            onPress={() => void dispatch(resetDropFilters(projectId))}
-          />
-        </EmptyState>
+          onClear={() => void dispatch(resetDropFilters(projectId))}
+        />
       ) : (
         <EmptyState
           icon="cable-data"

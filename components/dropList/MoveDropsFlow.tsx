@@ -66,7 +66,11 @@ export function MoveDropsFlow({ drops, step, onChangeStep }: MoveDropsFlowProps)
           title={`Move ${subject}`}
           items={[
             { title: 'To another IDF', icon: 'server-outline', onPress: () => onChangeStep('idf') },
-            { title: 'To another type', icon: 'tag-outline', onPress: () => onChangeStep('type') },
+            {
+              title: 'To another type',
+              icon: 'shape-outline',
+              onPress: () => onChangeStep('type'),
+            },
           ]}
           onDismiss={closeSheet}
         />

@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProject } from '../../contexts/ProjectContext';
 import { setDropFlag } from '../../contexts/store/dropThunks';
 import { useAppDispatch } from '../../contexts/store/hooks';
-import { collectIds, summarizeFlag, type DropFlag } from '../../services/drops/selection';
-import type { Drop } from '../../services/models/entities';
+import { collectIds, summarizeFlag } from '../../services/drops/selection';
+import type { Drop, DropFlag } from '../../services/models/entities';
 import { formatCount } from '../../services/text/format';
+import { DeleteDropsDialog } from '../drops/DeleteDropsDialog';
 import { StageButtons } from '../drops/StageButtons';
 import { AppText } from '../ui/AppText';
 import type { ColorName } from '../ui/colors';
@@ -15,7 +16,6 @@ import { Icon, type IconName } from '../ui/Icon';
 import { createThemedStyles, DISABLED_OPACITY, RADIUS, SPACING } from '../ui/theme';
 import { showErrorToast } from '../ui/toast';
 import { Touchable } from '../ui/Touchable';
-import { DeleteDropsDialog } from './DeleteDropsDialog';
 import { MoveDropsFlow, type MoveStep } from './MoveDropsFlow';
 
 /** A smaller selection is saved before a busy state could be read. */

@@ -1,6 +1,6 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useLayoutEffect, useMemo, useReducer } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect, useMemo, useReducer } from 'react';
+import { Keyboard } from 'react-native';
 
 import {
   reduceSelection,
@@ -9,7 +9,7 @@ import {
 } from '../../services/drops/selection';
 import type { Drop } from '../../services/models/entities';
 
-/** While it is active, selection mode replaces the tab bar and takes Android's back button. */
+/** While it is active, selection mode hides the tab bar. */
 export function useSelection(rows: readonly Drop[]) {
   const navigation = useNavigation();
   const [selection, changeSelection] = useReducer(
@@ -23,17 +23,6 @@ export function useSelection(rows: readonly Drop[]) {
     // The search keyboard would cover the selection bar.
     if (isSelecting) Keyboard.dismiss();
   }, [navigation, isSelecting]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        changeSelection({ type: 'exit' });
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
 
   // No action applies to a selected drop that the search or a filter hides.
   const selectedDrops = useMemo(

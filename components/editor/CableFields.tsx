@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { getCableFieldPath } from '../../services/editor/validateDrop';
+import { FieldRow, HALF_ROW_CHARACTER_COUNT, useFieldStyle } from '../ui/FieldRow';
 import { TextField } from '../ui/TextField';
-import { FieldRow, HALF_ROW_CHARACTER_COUNT, useFieldStyle } from './FieldRow';
 import type { DropForm } from './useDropForm';
 
 export function getCableFieldLabel(index: number): string {

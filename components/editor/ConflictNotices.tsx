@@ -23,7 +23,7 @@ export function ConflictNotices({ conflicts }: { conflicts: readonly CableConfli
             icon="chevron-right"
             color="error"
             label="Open the conflicting drop"
-            onPress={() => router.push(`/projects/${projectId}/drop/${otherDrop.id}`)}
+            onPress={() => router.navigate(`/projects/${projectId}/drop/${otherDrop.id}`)}
           />
         )
       }

@@ -30,7 +30,7 @@ export function DropActions({ form: { values, storedDrop } }: { form: DropForm }
           <LinkRow
             icon="map-marker-outline"
             title="Show on plan"
-            onPress={() => router.push(planHref)}
+            onPress={() => router.navigate(planHref)}
           />
         )}
         <ListRow

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { selectCameraDraft } from '../../contexts/store/cameraDraft';
@@ -9,9 +9,8 @@ import { formatCableIds } from '../../services/drops/cableIds';
 import { getNewDropValues, type DropPreset } from '../../services/editor/newDropValues';
 import type { Template } from '../../services/models/entities';
 import { getProjectContents } from '../../services/records/records';
-import { AppButton } from '../ui/AppButton';
+import { AppButton, ButtonRow } from '../ui/AppButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SPACING } from '../ui/theme';
 import { showToast } from '../ui/toast';
 import { DropEditor } from './DropEditor';
 import { useDropForm } from './useDropForm';
@@ -61,7 +60,7 @@ function NewDropForm({ subtitle, preset, onAddNext }: NewDropFormProps) {
       form={form}
       header={<ScreenHeader navigation="close" title="New drop" subtitle={subtitle} />}
       saveButtons={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <AppButton
             variant="outlined"
             label="Save and add next"
@@ -75,14 +74,13 @@ function NewDropForm({ subtitle, preset, onAddNext }: NewDropFormProps) {
             style={styles.saveButton}
             onPress={() => form.submitForm(saveDrop, () => returnToDropList(projectId))}
           />
-        </View>
+        </ButtonRow>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
   addNextButton: { flex: 2 },
   saveButton: { flex: 1 },
 });

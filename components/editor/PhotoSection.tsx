@@ -10,8 +10,8 @@ import { PhotoPickerSheet } from '../gallery/PhotoPickerSheet';
 import type { useMediaImport } from '../gallery/useMediaImport';
 import { AppButton } from '../ui/AppButton';
 import { ListCard } from '../ui/Card';
+import { FieldRow, HALF_ROW_CHARACTER_COUNT, useFieldStyle } from '../ui/FieldRow';
 import { showErrorToast } from '../ui/toast';
-import { FieldRow, HALF_ROW_CHARACTER_COUNT, useFieldStyle } from './FieldRow';
 import { LinkedPhotoRow } from './LinkedPhotoRow';
 import type { DropForm } from './useDropForm';
 
@@ -52,7 +52,7 @@ export function PhotoSection({ form, mediaImport }: PhotoSectionProps) {
     });
 
   const openViewer = (mediaId: string) =>
-    router.push(`/projects/${projectId}/media/${mediaId}${dropId ? `?dropId=${dropId}` : ''}`);
+    router.navigate(`/projects/${projectId}/media/${mediaId}${dropId ? `?dropId=${dropId}` : ''}`);
 
   return (
     <>

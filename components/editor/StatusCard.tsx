@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { toggleAttentionReason } from '../../services/drops/attentionReasons';
 import { isComplete } from '../../services/drops/completion';
-import { toggleAttentionReason } from '../../services/editor/toggleAttentionReason';
 import { AttentionReasonChips } from '../drops/AttentionReasonChips';
 import { StageButtons } from '../drops/StageButtons';
 import { Card } from '../ui/Card';

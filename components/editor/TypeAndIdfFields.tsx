@@ -5,7 +5,7 @@ import type { DropValues } from '../../services/models/entities';
 import { findById } from '../../services/records/records';
 import { DropTypeField } from '../pickers/DropTypeField';
 import { IdfField } from '../pickers/IdfField';
-import { FieldRow, HALF_ROW_CHARACTER_COUNT, useFieldStyle } from './FieldRow';
+import { FieldRow, HALF_ROW_CHARACTER_COUNT, useFieldStyle } from '../ui/FieldRow';
 
 type TypeAndIdf = Pick<DropValues, 'dropTypeId' | 'idfId'>;
 

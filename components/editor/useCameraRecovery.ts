@@ -15,7 +15,7 @@ async function recoverFromCamera(dispatch: AppDispatch): Promise<void> {
   const cameraDraft = await dispatch(recoverCameraDraft(photo));
   if (cameraDraft) {
     const { projectId, dropId } = cameraDraft;
-    router.push(`/projects/${projectId}/drop/${dropId ?? 'new'}`, { withAnchor: true });
+    router.navigate(`/projects/${projectId}/drop/${dropId ?? 'new'}`, { withAnchor: true });
   } else if (photo) {
     showToast('Your last photo was saved to the gallery');
   }

@@ -8,15 +8,14 @@ import { selectMediaItems } from '../../contexts/store/selectors';
 import { getKindNoun, MEDIA_KIND_LABELS, MEDIA_KIND_ORDER } from '../../services/media/mediaKinds';
 import type { MediaKind } from '../../services/models/entities';
 import { ArchivedBanner } from '../projects/ArchivedBanner';
-import { AppButton } from '../ui/AppButton';
+import { AppButton, ButtonRow } from '../ui/AppButton';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { TaskProgress } from '../ui/TaskProgress';
-import { SPACING } from '../ui/theme';
 import { AddMediaSheet } from './AddMediaSheet';
-import { ChipRow } from './ChipRow';
 import { GalleryTile } from './GalleryTile';
 import { KIND_ICONS } from './kindIcons';
 import { MediaGrid } from './MediaGrid';
@@ -41,7 +40,7 @@ export function GalleryScreen() {
       <TaskProgress {...mediaImport.progress} />
     </View>
   ) : (
-    <View style={styles.actions}>
+    <ButtonRow>
       <AppButton
         variant="outlined"
         icon="plus"
@@ -56,7 +55,7 @@ export function GalleryScreen() {
         style={styles.primaryAction}
         onPress={takePhoto}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -66,11 +65,7 @@ export function GalleryScreen() {
       footer={footer}
       footerVariant="plain"
     >
-      {project.archived && (
-        <View style={styles.banner}>
-          <ArchivedBanner />
-        </View>
-      )}
+      <ArchivedBanner hasMargins />
       {!isEmpty && (
         <ChipRow>
           {MEDIA_KIND_ORDER.map((option) => (
@@ -104,7 +99,7 @@ export function GalleryScreen() {
               title={`No ${getKindNoun(kind)}s`}
               message="Add one with the button below, or look at the rest of the gallery."
             >
-              <AppButton variant="text" label="Show all" onPress={() => setKindFilter(null)} />
+              <AppButton variant="outlined" label="Show all" onPress={() => setKindFilter(null)} />
             </EmptyState>
           )}
         </ScrollView>
@@ -122,9 +117,8 @@ export function GalleryScreen() {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   emptyState: { flexGrow: 1 },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+
   primaryAction: { flex: 1 },
   progress: { minHeight: 56, justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { getMediaTitle } from '../../services/media/mediaKinds';
 import type { MediaItem } from '../../services/models/entities';
 import { formatDay } from '../../services/text/dates';
+import { capitalize } from '../../services/text/format';
 import { AppText } from '../ui/AppText';
 import { RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -32,7 +33,7 @@ export function MediaTile({ item, detail, children, ...props }: PropsWithChildre
         {title}
       </AppText>
       <AppText variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
-        {detail ?? addedDay.charAt(0).toUpperCase() + addedDay.slice(1)}
+        {detail ?? capitalize(addedDay)}
       </AppText>
       {children}
     </Touchable>

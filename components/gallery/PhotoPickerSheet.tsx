@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useProject } from '../../contexts/ProjectContext';
 import { useAppSelector } from '../../contexts/store/hooks';
 import { selectGalleryItems } from '../../contexts/store/mediaSelectors';
-import { AppButton } from '../ui/AppButton';
+import { AppButton, ButtonRow } from '../ui/AppButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import { ChoiceMark } from '../ui/ChoiceRow';
 import { EmptyState } from '../ui/EmptyState';
@@ -56,7 +56,7 @@ export function PhotoPickerSheet({
           />
         )}
       </View>
-      <View style={styles.actions}>
+      <ButtonRow style={styles.actions}>
         <AppButton
           variant="outlined"
           label="From library"
@@ -67,7 +67,7 @@ export function PhotoPickerSheet({
           }}
         />
         <AppButton label="Done" style={styles.action} onPress={onDismiss} />
-      </View>
+      </ButtonRow>
     </BottomSheet>
   );
 }
@@ -82,6 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.badge,
     backgroundColor: colors.surface,
   },
-  actions: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  actions: { padding: SPACING.lg, paddingTop: SPACING.sm },
   action: { flex: 1 },
 }));

@@ -9,11 +9,12 @@ import {
   type MediaTarget,
 } from '../../contexts/store/mediaImportThunks';
 import type { PickedFile } from '../../services/device/types';
-import { removeFiles } from '../../services/media/mediaFiles';
+import { removeFiles } from '../../services/files/fileAccess';
 import { getKindNoun, isPlanKind } from '../../services/media/mediaKinds';
 import type { MediaItem } from '../../services/models/entities';
 import { getUserMessage, SaveError, UserError } from '../../services/models/errors';
 import { showErrorToast } from '../ui/toast';
+import { useAsyncAction } from '../ui/useAsyncAction';
 import { CameraDeniedSheet } from './CameraDeniedSheet';
 import { ImportFailureSheet, type ImportFailure } from './ImportFailureSheet';
 
@@ -42,7 +43,7 @@ export function useMediaImport() {
   const dispatch = useAppDispatch();
   const { imagePicker, documentPicker, fileSystem } = useServices();
   const projectId = useProject().id;
-  const isRunningRef = useRef(false);
+  const { runAction } = useAsyncAction();
   const [progress, setProgress] = useState<{ label: string; fraction?: number } | null>(null);
   const [deniedRequest, setDeniedRequest] = useState<ImportRequest | null>(null);
   const [failure, setFailure] = useState<(ImportFailure & { request: ImportRequest }) | null>(null);
@@ -96,14 +97,11 @@ export function useMediaImport() {
   }
 
   function runExclusively(task: () => Promise<void>) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    void task()
-      .catch(showErrorToast)
-      .finally(() => {
-        isRunningRef.current = false;
-        setProgress(null);
-      });
+    runAction(() =>
+      task()
+        .catch(showErrorToast)
+        .finally(() => setProgress(null)),
+    );
   }
 
   const takePhoto = (request: ImportRequest = {}) =>

@@ -11,9 +11,8 @@ import type { Drop, Project } from '../../services/models/entities';
 import { formatCount } from '../../services/text/format';
 import { DropHeading, useDropHint } from '../drops/DropHeading';
 import { ProjectCard } from '../projects/ProjectCard';
-import { AppButton } from '../ui/AppButton';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { NoMatches } from '../ui/EmptyState';
 import { useBottomInset } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SPACING } from '../ui/theme';
@@ -77,14 +76,11 @@ export function SearchResults({ text, onClear }: { text: string; onClear: () => 
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          tone="neutral"
-          title="No matches"
+        <NoMatches
           message="No project, cable ID or location has that text."
-        >
-          <AppButton variant="outlined" label="Show all projects" onPress={onClear} />
-        </EmptyState>
+          clearLabel="Show all projects"
+          onClear={onClear}
+        />
       }
     />
   );

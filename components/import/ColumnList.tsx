@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { listColumnSamples, type ColumnSample } from '../../services/import/columns/columnChoices';
 import { COLUMN_ROLE_LABELS, type ColumnRole } from '../../services/import/columns/columnRoles';
 import type { Table } from '../../services/import/columns/table';
-import { getColumnLetter } from '../../services/import/sheet';
+import { getColumnLetter } from '../../services/text/columnLetter';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -12,10 +12,10 @@ import { getCellText, quoteText } from '../../services/import/sheet';
 import { waitForRender } from '../../services/tasks/waitForRender';
 import { AppButton } from '../ui/AppButton';
 import { ErrorNotice, Notice } from '../ui/Notice';
+import { PickerField } from '../ui/PickerField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { ColumnList } from './ColumnList';
-import { PickerField } from './PickerField';
 import { SheetChoices } from './SheetChoices';
 import { StepScreen } from './StepScreen';
 

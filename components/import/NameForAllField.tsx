@@ -3,8 +3,8 @@ import type { Schema } from 'yup';
 
 import { validateInput } from '../../services/models/schemas';
 import { findByName } from '../../services/text/names';
+import { PickerField } from '../ui/PickerField';
 import { TextEntrySheet } from '../ui/TextEntrySheet';
-import { PickerField } from './PickerField';
 
 const NEW_NAME = Symbol('new name');
 

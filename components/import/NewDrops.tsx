@@ -1,8 +1,8 @@
 import type { NewRecords } from '../../services/import/DropBuilder';
 import { formatCount } from '../../services/text/format';
 import { Notice } from '../ui/Notice';
-import { ImportSummary } from './ImportSummary';
-import { PreviewList } from './PreviewList';
+import { PreviewList } from '../ui/PreviewList';
+import { CountSummary } from '../ui/SummaryCard';
 
 interface NewDropsSummaryProps {
   newRecords: NewRecords;
@@ -13,7 +13,7 @@ export function NewDropsSummary({ newRecords, matchedDropCount }: NewDropsSummar
   const { dropItems, cableCount, idfCount, dropTypeCount } = newRecords;
   return (
     <>
-      <ImportSummary
+      <CountSummary
         headline={{ count: dropItems.length, singular: 'new drop', plural: 'new drops' }}
         figures={[
           { count: cableCount, singular: 'cable', plural: 'cables' },

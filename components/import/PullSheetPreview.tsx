@@ -11,9 +11,9 @@ import {
 import type { PullSheet } from '../../services/import/pullSheet/readPullSheet';
 import { formatCount, formatNumber } from '../../services/text/format';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { PreviewList } from '../ui/PreviewList';
 import { SwitchRow } from '../ui/SwitchRow';
 import { NewDropList, NewDropsSummary } from './NewDrops';
-import { PreviewList } from './PreviewList';
 import { PreviewStep } from './PreviewStep';
 import { WarningList } from './WarningList';
 

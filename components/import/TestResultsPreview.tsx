@@ -13,9 +13,9 @@ import type { TestResults } from '../../services/import/testResults/readTestResu
 import { formatCount } from '../../services/text/format';
 import { ListCard } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { PreviewList } from '../ui/PreviewList';
 import { SectionHeader } from '../ui/SectionHeader';
-import { ImportSummary } from './ImportSummary';
-import { PreviewList } from './PreviewList';
+import { CountSummary } from '../ui/SummaryCard';
 import { PreviewStep } from './PreviewStep';
 import { WarningList } from './WarningList';
 
@@ -58,7 +58,7 @@ function ScopeQuestion({ idfIds, scope, onChange }: ScopeQuestionProps) {
 function Outcomes({ plan }: { plan: TestResultsPlan }) {
   return (
     <>
-      <ImportSummary
+      <CountSummary
         headline={{
           count: plan.passedDrops.length,
           singular: 'drop becomes Tested',

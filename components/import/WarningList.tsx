@@ -1,7 +1,7 @@
 import { formatRowReference, type RowWarning } from '../../services/import/sheet';
 import { groupBy } from '../../services/records/records';
 import { formatCount } from '../../services/text/format';
-import { PreviewList } from './PreviewList';
+import { PreviewList } from '../ui/PreviewList';
 
 export function WarningList({ warnings }: { warnings: readonly RowWarning[] }) {
   const items = [...groupBy(warnings, formatRowReference)].map(([subject, rowWarnings]) => ({

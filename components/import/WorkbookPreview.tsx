@@ -15,9 +15,9 @@ import {
 import type { DropSheet } from '../../services/import/appWorkbook/readDropSheets';
 import { formatCount, formatList } from '../../services/text/format';
 import { Notice } from '../ui/Notice';
-import { ImportSummary } from './ImportSummary';
+import { PreviewList } from '../ui/PreviewList';
+import { CountSummary } from '../ui/SummaryCard';
 import { NewDropList, NewDropsSummary } from './NewDrops';
-import { PreviewList } from './PreviewList';
 import { PreviewStep } from './PreviewStep';
 import { SheetChoices } from './SheetChoices';
 import { WarningList } from './WarningList';
@@ -52,7 +52,7 @@ function UpdatePreview({ dropSheets, ...stepProps }: WorkbookPreviewProps) {
     >
       {({ changes, conflicts, rowCount, projectNames, warnings }) => (
         <>
-          <ImportSummary
+          <CountSummary
             headline={{
               count: changes.length,
               singular: 'drop to update',

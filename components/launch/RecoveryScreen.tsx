@@ -7,8 +7,7 @@ import { startWithEmptyStorage } from '../../contexts/store/restoreThunks';
 import { writeRawData } from '../../services/backup/rawData';
 import { shareRawData } from '../../services/backup/shareArchive';
 import { RestorePreviewScreen } from '../backup/RestorePreviewScreen';
-import { SnapshotRow } from '../backup/SnapshotRow';
-import { TaskFooter } from '../backup/TaskFooter';
+import { SnapshotList } from '../backup/SnapshotList';
 import { useArchiveSource } from '../backup/useArchiveSource';
 import { useSnapshotList } from '../backup/useSnapshotList';
 import { AppButton } from '../ui/AppButton';
@@ -18,6 +17,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { LinkRow, ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { TaskFooter } from '../ui/TaskFooter';
 
 type RecoveryStatus = Exclude<LoadStatus, 'loading' | 'ready'>;
 
@@ -73,16 +73,11 @@ export function RecoveryScreen({ status }: { status: RecoveryStatus }) {
       {latestSnapshot && (
         <>
           <SectionHeader title="Snapshots on this phone" />
-          <ListCard>
-            {readableSnapshots.map((snapshot) => (
-              <SnapshotRow
-                key={snapshot.name}
-                snapshot={snapshot}
-                disabled={task.isPending}
-                onSelect={selectSnapshot}
-              />
-            ))}
-          </ListCard>
+          <SnapshotList
+            snapshots={readableSnapshots}
+            disabled={task.isPending}
+            onSelect={selectSnapshot}
+          />
         </>
       )}
       <ListCard>

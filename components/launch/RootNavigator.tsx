@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { clearOldSharedFiles } from '../../services/sharing/sharedFiles';
 import { useCameraRecovery } from '../editor/useCameraRecovery';
+import { STACK_OPTIONS } from '../ui/navigation';
 
 /** Mounts once per launch, after the records are loaded. */
 export function RootNavigator() {
@@ -14,5 +15,5 @@ export function RootNavigator() {
     void clearOldSharedFiles(services);
   }, [services]);
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={STACK_OPTIONS} />;
 }

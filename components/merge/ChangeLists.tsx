@@ -1,6 +1,6 @@
 import type { MergeSummary } from '../../services/merge/mergeSummary';
 import { formatCount, formatNumber } from '../../services/text/format';
-import { PreviewList } from '../import/PreviewList';
+import { PreviewList } from '../ui/PreviewList';
 
 /** What the merge takes away comes first. */
 export function ChangeLists({ summary }: { summary: MergeSummary }) {
@@ -8,7 +8,7 @@ export function ChangeLists({ summary }: { summary: MergeSummary }) {
   return (
     <>
       <PreviewList
-        icon="delete-outline"
+        icon="trash-can-outline"
         color="error"
         title={`${formatNumber(deletions.length)} will be deleted`}
         description={

@@ -10,13 +10,13 @@ import type { MergeSummary } from '../../services/merge/mergeSummary';
 import { waitForRender } from '../../services/tasks/waitForRender';
 import { formatDayAndTime } from '../../services/text/dates';
 import { formatCount } from '../../services/text/format';
-import { TaskFooter } from '../backup/TaskFooter';
-import { useTask } from '../backup/useTask';
-import { ImportSummary } from '../import/ImportSummary';
 import { AppButton } from '../ui/AppButton';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { CountSummary } from '../ui/SummaryCard';
+import { TaskFooter } from '../ui/TaskFooter';
+import { useTask } from '../ui/useTask';
 import { ChangeLists } from './ChangeLists';
 import { MergeNotices } from './MergeNotices';
 import { ReplacedNoteList } from './ReplacedNoteList';
@@ -79,7 +79,7 @@ export function MergeReviewScreen({
         </TaskFooter>
       }
     >
-      <ImportSummary
+      <CountSummary
         headline={{
           count: summary.changeCount,
           singular: `change · ${fileTime}`,

@@ -1,5 +1,4 @@
 import { useProject } from '../../contexts/ProjectContext';
-import { TaskFooter } from '../backup/TaskFooter';
 import { useArchiveSource } from '../backup/useArchiveSource';
 import { ArchivedBanner } from '../projects/ArchivedBanner';
 import { AppButton } from '../ui/AppButton';
@@ -7,6 +6,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { navigateBack } from '../ui/navigation';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TaskFooter } from '../ui/TaskFooter';
 import { MergePreviewScreen } from './MergePreviewScreen';
 
 export function MergeScreen() {

@@ -2,28 +2,27 @@ import { useState } from 'react';
 
 import { useAppSelector } from '../../contexts/store/hooks';
 import { selectDropTypes } from '../../contexts/store/selectors';
-import { NO_TYPE_LABEL } from '../../services/models/labels';
-import { findById } from '../../services/records/records';
+import { getDropTypeName } from '../../services/drops/dropNames';
 import { SelectField } from '../ui/SelectField';
 import { DropTypePickerSheet } from './DropTypePickerSheet';
 import type { RecordFieldProps } from './pickerProps';
 
-export function DropTypeField({ value, onChange, excludedId, ...fieldProps }: RecordFieldProps) {
-  const dropType = findById(useAppSelector(selectDropTypes), value);
+export function DropTypeField({ value, onChange, ...fieldProps }: RecordFieldProps) {
+  const dropTypes = useAppSelector(selectDropTypes);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectField
         label="Type"
         {...fieldProps}
-        value={dropType?.name ?? NO_TYPE_LABEL}
+        value={getDropTypeName(dropTypes, value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DropTypePickerSheet
           value={value}
           onChange={onChange}
-          excludedId={excludedId}
+
           onDismiss={() => setIsOpen(false)}
         />
       )}

@@ -12,11 +12,7 @@ import { DropTypeSuggestions } from './DropTypeSuggestions';
 import { buildPickerOptions } from './pickerOptions';
 import type { RecordPickerSheetProps } from './pickerProps';
 
-export function DropTypePickerSheet({
-  title = 'Type',
-  excludedId,
-  ...sheetProps
-}: RecordPickerSheetProps) {
+export function DropTypePickerSheet({ title = 'Type', ...sheetProps }: RecordPickerSheetProps) {
   const { onChange, onDismiss } = sheetProps;
   const dropTypes = useAppSelector(selectDropTypes);
   const [isCreating, setIsCreating] = useState(false);
@@ -26,7 +22,7 @@ export function DropTypePickerSheet({
     <PickerSheet
       {...sheetProps}
       title={title}
-      options={buildPickerOptions(dropTypes, NO_TYPE_LABEL, excludedId)}
+      options={buildPickerOptions(dropTypes, NO_TYPE_LABEL)}
     >
       <ListRow icon="plus" title="New type" onPress={() => setIsCreating(true)} />
       <DropTypeSuggestions

@@ -11,11 +11,7 @@ import { buildPickerOptions } from './pickerOptions';
 import type { RecordPickerSheetProps } from './pickerProps';
 
 /** Offers the IDFs of the current project. */
-export function IdfPickerSheet({
-  title = 'IDF',
-  excludedId,
-  ...sheetProps
-}: RecordPickerSheetProps) {
+export function IdfPickerSheet({ title = 'IDF', ...sheetProps }: RecordPickerSheetProps) {
   const { id: projectId } = useProject();
   const idfs = useAppSelector((state) => selectIdfs(state, projectId));
   const [isCreating, setIsCreating] = useState(false);
@@ -24,11 +20,7 @@ export function IdfPickerSheet({
     return <NewIdfSheet onCreate={sheetProps.onChange} onDismiss={sheetProps.onDismiss} />;
   }
   return (
-    <PickerSheet
-      {...sheetProps}
-      title={title}
-      options={buildPickerOptions(idfs, NO_IDF_LABEL, excludedId)}
-    >
+    <PickerSheet {...sheetProps} title={title} options={buildPickerOptions(idfs, NO_IDF_LABEL)}>
       <ListRow icon="plus" title="New IDF" onPress={() => setIsCreating(true)} />
     </PickerSheet>
   );

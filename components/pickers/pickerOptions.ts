@@ -4,12 +4,9 @@ import type { PickerOption } from '../ui/PickerSheet';
 export function buildPickerOptions(
   items: readonly { id: string; name: string }[],
   noneLabel: string,
-  excludedId?: string,
 ): PickerOption<string | null>[] {
   return [
-    ...items
-      .filter((item) => item.id !== excludedId)
-      .map((item) => ({ value: item.id, title: item.name })),
+    ...items.map((item) => ({ value: item.id, title: item.name })),
     { value: null, title: noneLabel },
   ];
 }

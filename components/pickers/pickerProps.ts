@@ -4,8 +4,6 @@ interface PickerProps {
   /** The ID of the chosen record, or null for none. */
   value: string | null;
   onChange: (id: string | null) => void;
-  /** Left out of the options, such as the record that is being deleted. */
-  excludedId?: string;
 }
 
 export interface RecordPickerSheetProps extends Omit<PickerProps, 'value'> {

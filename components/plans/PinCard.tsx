@@ -4,24 +4,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { toggleStage } from '../../contexts/store/dropThunks';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
 import { selectLinkedPhotos } from '../../contexts/store/mediaSelectors';
 import { removePin } from '../../contexts/store/pinThunks';
 import { formatCableIds } from '../../services/drops/cableIds';
-import { isComplete } from '../../services/drops/completion';
 import type { Drop } from '../../services/models/entities';
 import { formatDayAndTime } from '../../services/text/dates';
 import { formatCount } from '../../services/text/format';
 import { DropHeading } from '../drops/DropHeading';
-import { StageButtons } from '../drops/StageButtons';
+import { DropStageButtons } from '../drops/DropStageButtons';
 import { UndoLine } from '../drops/UndoLine';
 import type { useMediaImport } from '../gallery/useMediaImport';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { TaskProgress } from '../ui/TaskProgress';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../ui/theme';
+import { SPACING } from '../ui/theme';
 import { showErrorToast } from '../ui/toast';
 import { ViewerPanel } from '../viewer/ViewerPanel';
 
@@ -80,15 +78,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
         />
       </ScrollView>
       <View style={styles.stages}>
-        <StageButtons
-          values={drop}
-          subject={cableLabel}
-          isComplete={isComplete(drop)}
-          disabled={archived}
-          onToggle={(stage) =>
-            void dispatch(toggleStage(projectId, drop.id, stage)).catch(showErrorToast)
-          }
-        />
+        <DropStageButtons drop={drop} disabled={archived} />
       </View>
       <View style={styles.statusRow}>
         {mediaImport.progress ? (
@@ -101,7 +91,7 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
               variant="caption"
               color="onSurfaceVariant"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
               style={styles.status}
             >
               {photos.length > 0 ? `${photoLabel} · ${statusText}` : statusText}

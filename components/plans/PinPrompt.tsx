@@ -6,9 +6,10 @@ import { useAppSelector } from '../../contexts/store/hooks';
 import { formatCableIds } from '../../services/drops/cableIds';
 import type { Drop } from '../../services/models/entities';
 import { UndoLine } from '../drops/UndoLine';
+import { ButtonRow } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../ui/theme';
+import { SPACING } from '../ui/theme';
 import { ViewerPanel } from '../viewer/ViewerPanel';
 
 interface PinPromptProps {
@@ -36,13 +37,13 @@ export function PinPrompt({ drop, hint, children }: PropsWithChildren<PinPromptP
           </AppText>
         </View>
       </View>
-      <View style={styles.actions}>{children}</View>
+      <ButtonRow style={styles.actions}>{children}</ButtonRow>
       <UndoLine>
         <AppText
           variant="secondary"
           color="onSurfaceVariant"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
           style={styles.text}
         >
           {hint}
@@ -62,5 +63,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  actions: { paddingHorizontal: SPACING.lg },
 });

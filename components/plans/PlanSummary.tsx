@@ -8,10 +8,10 @@ import type { Drop } from '../../services/models/entities';
 import { groupBy } from '../../services/records/records';
 import { formatNumber } from '../../services/text/format';
 import { UndoLine } from '../drops/UndoLine';
-import { AppButton } from '../ui/AppButton';
+import { AppButton, ButtonRow } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../ui/theme';
+import { SPACING } from '../ui/theme';
 import { DropPicker } from '../viewer/DropPicker';
 import { PagerControls } from '../viewer/PagerControls';
 import type { Pager } from '../viewer/usePager';
@@ -47,15 +47,9 @@ export function PlanSummary({ pinnedDrops, pager, onPlacePins, onShowPin }: Plan
               <View key={status} accessible style={styles.legendEntry}>
                 <View style={styles.legendCount}>
                   <PinMarker status={status} size={24} />
-                  <AppText variant="cardTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-                    {count}
-                  </AppText>
+                  <AppText variant="cardTitle">{count}</AppText>
                 </View>
-                <AppText
-                  variant="label"
-                  color="onSurfaceVariant"
-                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                >
+                <AppText variant="label" color="onSurfaceVariant">
                   {PIN_STATUS_LABELS[status]}
                 </AppText>
               </View>
@@ -70,7 +64,7 @@ export function PlanSummary({ pinnedDrops, pager, onPlacePins, onShowPin }: Plan
           </AppText>
         </View>
       )}
-      <View style={styles.actions}>
+      <ButtonRow style={styles.actions}>
         {hasPins && (
           <AppButton
             compact
@@ -89,7 +83,7 @@ export function PlanSummary({ pinnedDrops, pager, onPlacePins, onShowPin }: Plan
           style={styles.action}
           onPress={onPlacePins}
         />
-      </View>
+      </ButtonRow>
       <UndoLine>
         <View style={styles.pager}>
           <PagerControls pager={pager} />
@@ -117,7 +111,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  actions: { paddingHorizontal: SPACING.lg },
   action: { flex: 1 },
   pager: { flex: 1, marginHorizontal: -SPACING.md },
 });

@@ -12,11 +12,12 @@ import { centerOn, type Point, type Size } from '../../services/media/zoom';
 import type { MediaItem } from '../../services/models/entities';
 import { findById } from '../../services/records/records';
 import { useMediaImport } from '../gallery/useMediaImport';
+import { ArchivedBanner } from '../projects/ArchivedBanner';
 import { AppButton } from '../ui/AppButton';
+import { Screen } from '../ui/Screen';
 import { showErrorToast } from '../ui/toast';
 import type { MediaActions } from '../viewer/useMediaActions';
 import type { Pager } from '../viewer/usePager';
-import { ViewerFrame } from '../viewer/ViewerFrame';
 import { ZoomCanvas } from '../viewer/ZoomCanvas';
 import { PinCard } from './PinCard';
 import { PinLayer } from './PinLayer';
@@ -128,13 +129,14 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
   );
 
   return (
-    <ViewerFrame header={header}>
+    <Screen layout="fill" header={header}>
+      <ArchivedBanner hasMargins />
       <ZoomCanvas item={plan} zoom={zoom} onTap={handleTap} isDoubleTapDisabled={isPlacing}>
         <PinLayer drops={pinnedDrops} selectedId={selectedId} zoom={zoom} onActivate={selectPin} />
       </ZoomCanvas>
       {renderPanel()}
       {mediaImport.overlay}
-    </ViewerFrame>
+    </Screen>
   );
 }
 

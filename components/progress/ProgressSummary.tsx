@@ -6,7 +6,7 @@ import { calculatePercent, formatPercent } from '../../services/drops/completion
 import type { DropStats } from '../../services/drops/stats';
 import { formatCount, formatNumber } from '../../services/text/format';
 import { AppText } from '../ui/AppText';
-import { SummaryCard } from '../ui/Card';
+import { describeFigure, FigureText, SummaryCard, type CountFigure } from '../ui/SummaryCard';
 import {
   createThemedStyles,
   MAX_COMPACT_FONT_SCALE,
@@ -82,13 +82,11 @@ export function ProgressSummary({ stats, onPressFigure }: ProgressSummaryProps) 
         </Figure>
         <View style={styles.smallFigures}>
           <SmallFigure
-            count={cableCount}
-            caption={cableCount === 1 ? 'cable' : 'cables'}
+            figure={{ count: cableCount, singular: 'cable', plural: 'cables' }}
             onPress={getHandler('all')}
           />
           <SmallFigure
-            count={remainingCount}
-            caption={remainingCount === 1 ? 'drop to go' : 'drops to go'}
+            figure={{ count: remainingCount, singular: 'drop to go', plural: 'drops to go' }}
             onPress={getHandler('incomplete')}
           />
         </View>
@@ -116,19 +114,10 @@ function Figure({ label, onPress, style, children }: PropsWithChildren<FigurePro
   );
 }
 
-function SmallFigure({
-  count,
-  caption,
-  onPress,
-}: Pick<FigureProps, 'onPress'> & { count: number; caption: string }) {
+function SmallFigure({ figure, onPress }: Pick<FigureProps, 'onPress'> & { figure: CountFigure }) {
   return (
-    <Figure label={`${formatNumber(count)} ${caption}`} onPress={onPress}>
-      <AppText variant="title" color="onSummarySurface">
-        {formatNumber(count)}
-      </AppText>
-      <AppText variant="secondary" color="onSummarySurfaceVariant">
-        {caption}
-      </AppText>
+    <Figure label={describeFigure(figure)} onPress={onPress}>
+      <FigureText figure={figure} />
     </Figure>
   );
 }

@@ -6,9 +6,9 @@ import { useServices } from '../../contexts/ServicesContext';
 import { createExport } from '../../contexts/store/exportThunks';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
 import { selectRecords } from '../../contexts/store/selectors';
-import { UserError } from '../../services/models/errors';
 import type { Records } from '../../services/records/records';
 import type { ExportFile, ExportProgress, ExportRequest } from '../../services/reports/exportFiles';
+import { openShareSheet } from '../../services/sharing/sharedFiles';
 import { useAsyncAction } from '../ui/useAsyncAction';
 
 const INITIAL_PROGRESS: ExportProgress = { message: 'Getting ready', fraction: 0 };
@@ -24,17 +24,15 @@ interface Attempt {
 export function useExport(request: ExportRequest) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { clock, sharing } = useServices();
+  const services = useServices();
+  const { clock } = services;
   const records = useAppSelector(selectRecords);
   const { runAction, isPending, errorMessage } = useAsyncAction();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const requestKey = JSON.stringify(request);
 
-  const shareFile = ({ uri, mimeType }: ExportFile) =>
-    sharing.shareFile(uri, mimeType).catch((cause: unknown) => {
-      throw new UserError('The share sheet could not be opened.', { cause });
-    });
+  const shareFile = ({ uri, mimeType }: ExportFile) => openShareSheet(services, uri, mimeType);
 
   const exportAndShare = async () => {
     const newAttempt = { requestKey, records, date: clock.now() };

@@ -9,8 +9,8 @@ import {
 import type { Template } from '../../services/models/entities';
 import { NO_STAGES } from '../../services/models/factories';
 import { listChangedFields } from '../../services/records/fieldVersions';
+import { InitialStagesField } from '../drops/InitialStagesField';
 import { SizeControl } from '../drops/SizeControl';
-import { StageButtons } from '../drops/StageButtons';
 import { DropTypeField } from '../pickers/DropTypeField';
 import { AppButton } from '../ui/AppButton';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -18,7 +18,6 @@ import { IconButton } from '../ui/IconButton';
 import { ErrorNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SectionHeader } from '../ui/SectionHeader';
 import { TextField } from '../ui/TextField';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
@@ -91,21 +90,16 @@ export function TemplateForm({ template }: { template?: Template }) {
         value={values.dropTypeId}
         onChange={(dropTypeId) => changeValues({ dropTypeId })}
       />
-      <SectionHeader title="Stages that start as done" />
-      <StageButtons
-        values={values.defaultFlags}
-        onToggle={(stage) =>
-          changeValues({
-            defaultFlags: { ...values.defaultFlags, [stage]: !values.defaultFlags[stage] },
-          })
-        }
+      <InitialStagesField
+        value={values.defaultFlags}
+        onChange={(defaultFlags) => changeValues({ defaultFlags })}
       />
       {isDeleting && template && (
         <ConfirmDialog
           destructive
           title={`Delete “${template.name}”?`}
           message="Drops that were made from it do not change."
-          confirmLabel="Delete"
+          confirmLabel="Delete template"
           onConfirm={() => confirmDeletion(template.id)}
           onDismiss={() => setIsDeleting(false)}
         />

@@ -70,7 +70,7 @@ export function AppButton({
   );
 }
 
-/** Buttons side by side. */
+/** Controls side by side. Their labels grow less than other text, so that no word is split. */
 export function ButtonRow({
   children,
   style,

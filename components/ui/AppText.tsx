@@ -6,7 +6,7 @@ import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES, useColors } from './theme';
 
 const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
-/** Limits the system's text size for `children`, which share a row and cannot wrap. */
+/** Limits the system's text size for `children`, in an area that has no room to grow. */
 export function CompactTextScale({ children }: PropsWithChildren) {
   return <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }

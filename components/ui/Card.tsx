@@ -1,6 +1,6 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Divider, Card as PaperCard } from 'react-native-paper';
+import { Card as PaperCard, Divider } from 'react-native-paper';
 
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 
@@ -31,12 +31,6 @@ export function ListCard({ children }: PropsWithChildren) {
   );
 }
 
-/** The navy card of headline numbers. Text on it uses the `onSummarySurface` colors. */
-export function SummaryCard({ children, style }: CardProps) {
-  const styles = useStyles();
-  return <View style={[styles.summary, style]}>{children}</View>;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   card: {
     borderRadius: RADIUS.card,
@@ -46,9 +40,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { borderRadius: RADIUS.card - 1, overflow: 'hidden' },
   divider: { marginHorizontal: SPACING.lg },
-  summary: {
-    borderRadius: RADIUS.summary,
-    padding: SPACING.lg,
-    backgroundColor: colors.summarySurface,
-  },
 }));

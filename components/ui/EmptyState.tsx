@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import type { Tone } from './colors';
 import type { IconName } from './Icon';
@@ -29,6 +30,21 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
       </AppText>
       {!!children && <View style={styles.actions}>{children}</View>}
     </View>
+  );
+}
+
+interface NoMatchesProps {
+  message: string;
+  clearLabel?: string;
+  onClear: () => void;
+}
+
+/** A search or a filter hides every item. */
+export function NoMatches({ message, clearLabel = 'Clear filters', onClear }: NoMatchesProps) {
+  return (
+    <EmptyState icon="magnify" tone="neutral" title="No matches" message={message}>
+      <AppButton variant="outlined" label={clearLabel} onPress={onClear} />
+    </EmptyState>
   );
 }
 

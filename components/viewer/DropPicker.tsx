@@ -10,11 +10,10 @@ import { filterDrops, type PickerQuery } from '../../services/media/pickerQuery'
 import type { Drop } from '../../services/models/entities';
 import { NO_IDF_LABEL } from '../../services/models/labels';
 import { DropHeading, useDropHint } from '../drops/DropHeading';
-import { ChipRow } from '../gallery/ChipRow';
-import { AppButton } from '../ui/AppButton';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { ChoiceMark } from '../ui/ChoiceRow';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState, NoMatches } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
 import { SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -46,7 +45,7 @@ export function DropPicker({ drops, emptyState, checkedIds, onSelect }: DropPick
     return [...idfs, { id: null, name: NO_IDF_LABEL }].filter(({ id }) => usedIds.has(id));
   }, [drops, idfs]);
 
-  if (drops.length === 0) return <EmptyState icon="ethernet" tone="neutral" {...emptyState} />;
+  if (drops.length === 0) return <EmptyState icon="cable-data" tone="neutral" {...emptyState} />;
   return (
     <>
       <SearchField
@@ -71,18 +70,10 @@ export function DropPicker({ drops, emptyState, checkedIds, onSelect }: DropPick
       <View style={styles.list}>
         {matchingDrops.length === 0 ? (
           <ScrollView keyboardShouldPersistTaps="handled">
-            <EmptyState
-              icon="magnify"
-              tone="neutral"
-              title="No matches"
+            <NoMatches
               message="Try another ID, room or IDF."
-            >
-              <AppButton
-                variant="text"
-                label="Clear filters"
-                onPress={() => setQuery(EMPTY_QUERY)}
-              />
-            </EmptyState>
+              onClear={() => setQuery(EMPTY_QUERY)}
+            />
           </ScrollView>
         ) : (
           <FlashList
@@ -91,6 +82,7 @@ export function DropPicker({ drops, emptyState, checkedIds, onSelect }: DropPick
             data={matchingDrops}
             keyExtractor={(drop) => drop.id}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item: drop }) => (
               <DropOption

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../services/text/format';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { MAX_COMPACT_FONT_SCALE } from '../ui/theme';
 import type { Pager } from './usePager';
 
 export function PagerControls({ pager: { index, count, moveBy } }: { pager: Pager }) {
@@ -15,11 +14,7 @@ export function PagerControls({ pager: { index, count, moveBy } }: { pager: Page
         disabled={index <= 0}
         onPress={() => moveBy(-1)}
       />
-      <AppText
-        variant="secondary"
-        color="onSurfaceVariant"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
+      <AppText variant="secondary" color="onSurfaceVariant">
         {`${formatNumber(index + 1)} of ${formatNumber(count)}`}
       </AppText>
       <IconButton

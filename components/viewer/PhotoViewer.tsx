@@ -10,11 +10,13 @@ import { formatCableIds, sortByCableId } from '../../services/drops/cableIds';
 import { FITTED_ZOOM } from '../../services/media/zoom';
 import type { MediaItem } from '../../services/models/entities';
 import { formatDayAndTime } from '../../services/text/dates';
-import { ChipRow } from '../gallery/ChipRow';
+import { ArchivedBanner } from '../projects/ArchivedBanner';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SPACING, TOUCH_TARGET_SIZE } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -22,7 +24,6 @@ import { PagerControls } from './PagerControls';
 import type { MediaActions } from './useMediaActions';
 import type { Pager } from './usePager';
 import { useZoom } from './useZoom';
-import { ViewerFrame } from './ViewerFrame';
 import { ViewerPanel } from './ViewerPanel';
 import { ZoomCanvas } from './ZoomCanvas';
 
@@ -56,7 +57,8 @@ export function PhotoViewer({ photo, pager, actions }: PhotoViewerProps) {
   );
 
   return (
-    <ViewerFrame header={header}>
+    <Screen layout="fill" header={header}>
+      <ArchivedBanner hasMargins />
       <PhotoCanvas key={photo.id} photo={photo} onSwipe={pager.moveBy} />
       <ViewerPanel>
         <Touchable
@@ -94,7 +96,7 @@ export function PhotoViewer({ photo, pager, actions }: PhotoViewerProps) {
           <PagerControls pager={pager} />
         </View>
       </ViewerPanel>
-    </ViewerFrame>
+    </Screen>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { CompactTextScale } from '../ui/AppText';
 import { useBottomInset } from '../ui/Screen';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../ui/theme';
 
@@ -12,7 +13,7 @@ interface ViewerPanelProps {
   overlapsImage?: boolean;
 }
 
-/** The card below the image. */
+/** The card below the image. Its text size is limited, so that it leaves the image in view. */
 export function ViewerPanel({ overlapsImage, children }: PropsWithChildren<ViewerPanelProps>) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
@@ -27,7 +28,7 @@ export function ViewerPanel({ overlapsImage, children }: PropsWithChildren<Viewe
           { minHeight, paddingBottom: bottomInset },
         ]}
       >
-        {children}
+        <CompactTextScale>{children}</CompactTextScale>
       </View>
     </>
   );

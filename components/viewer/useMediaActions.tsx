@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -12,6 +12,7 @@ import { KIND_ICONS } from '../gallery/kindIcons';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { TextEntrySheet } from '../ui/TextEntrySheet';
 import { showErrorToast } from '../ui/toast';
+import { useAsyncAction } from '../ui/useAsyncAction';
 import { DeleteMediaDialog } from './DeleteMediaDialog';
 import { LinkDropsSheet } from './LinkDropsSheet';
 import { MediaKindSheet } from './MediaKindSheet';
@@ -25,17 +26,11 @@ export function useMediaActions(item: MediaItem) {
   const dispatch = useAppDispatch();
   const services = useServices();
   const { archived } = useProject();
-  const isSharingRef = useRef(false);
+  const { runAction } = useAsyncAction();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
   const closeOverlay = () => setOverlayName(null);
 
-  function shareItem() {
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
-    void shareMediaItem(services, item)
-      .catch(showErrorToast)
-      .finally(() => (isSharingRef.current = false));
-  }
+  const shareItem = () => runAction(() => shareMediaItem(services, item).catch(showErrorToast));
 
   const openEditor = (name: OverlayName) => ({
     disabled: archived,

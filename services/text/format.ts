@@ -13,3 +13,7 @@ export function formatList(phrases: readonly string[]): string {
   if (phrases.length < 2) return phrases.join('');
   return `${phrases.slice(0, -1).join(', ')} and ${phrases[phrases.length - 1]}`;
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -192,7 +192,7 @@ describe('a saved drop', () => {
     await enterText('Search all projects', 'C-009');
     await pressButtons('C-009');
     await enterText('Notes', 'Unsaved');
-    await pressButtons('Delete drop', 'Delete');
+    await pressButtons('Delete drop', 'Delete 1 drop');
     expect(screen.getByText('Deleted C-009')).toBeOnTheScreen();
     await pressButtons('Undo');
     expect(screen.getByRole('checkbox', { name: 'Tested, C-009' })).toBeOnTheScreen();

@@ -80,7 +80,7 @@ test('deleting the only template shows the empty state', async () => {
     initialUrl: '/settings/templates',
   });
 
-  await pressButtons('Desk', 'Delete template', 'Delete');
+  await pressButtons('Desk', 'Delete template', 'Delete template');
 
   expect(screen.getByText('No templates yet')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 
+import { STACK_OPTIONS } from '../../../components/ui/navigation';
 import { NotFoundScreen } from '../../../components/ui/NotFoundScreen';
 import { useLastDefined } from '../../../components/ui/useLastDefined';
 import { ProjectProvider } from '../../../contexts/ProjectContext';
@@ -15,7 +16,7 @@ export default function ProjectLayout() {
 
   return (
     <ProjectProvider value={project}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
     </ProjectProvider>
   );
 }

@@ -1,5 +1,1 @@
-import { TestResultsImport } from '../../../components/import/TestResultsImport';
-
-export default function ImportResultsRoute() {
-  return <TestResultsImport />;
-}
+export { TestResultsImport as default } from '../../../components/import/TestResultsImport';

@@ -1,5 +1,1 @@
-import { PullSheetImport } from '../../../components/import/PullSheetImport';
-
-export default function ImportRoute() {
-  return <PullSheetImport />;
-}
+export { PullSheetImport as default } from '../../../components/import/PullSheetImport';

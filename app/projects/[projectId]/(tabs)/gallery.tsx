@@ -1,5 +1,1 @@
-import { GalleryScreen } from '../../../../components/gallery/GalleryScreen';
-
-export default function GalleryRoute() {
-  return <GalleryScreen />;
-}
+export { GalleryScreen as default } from '../../../../components/gallery/GalleryScreen';

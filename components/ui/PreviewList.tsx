@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PreviewItem } from '../../services/import/importPlan';
+import type { PreviewItem } from '../../services/drops/previewItem';
 import { formatNumber } from '../../services/text/format';
-import { AppButton } from '../ui/AppButton';
-import { AppText } from '../ui/AppText';
-import { BottomSheet } from '../ui/BottomSheet';
-import { ListCard } from '../ui/Card';
-import type { ColorName } from '../ui/colors';
-import { Icon, type IconName } from '../ui/Icon';
-import { SPACING } from '../ui/theme';
+import { AppButton } from './AppButton';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { ListCard } from './Card';
+import type { ColorName } from './colors';
+import { Icon, type IconName } from './Icon';
+import { SPACING } from './theme';
 
 const INLINE_ITEM_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { PickerSheet, type PickerOption } from '../ui/PickerSheet';
-import { SelectField } from '../ui/SelectField';
+import { PickerSheet, type PickerOption } from './PickerSheet';
+import { SelectField } from './SelectField';
 
 interface PickerFieldProps<Value> {
   label: string;

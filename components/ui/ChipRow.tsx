@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '../ui/theme';
+import { SPACING } from './theme';
 
 /** One line of chips that scrolls sideways. */
 export function ChipRow({ children }: PropsWithChildren) {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { SPACING, TEXT_STYLES } from '../ui/theme';
+import { SPACING, TEXT_STYLES } from './theme';
 
 /** IBM Plex Mono advances 0.6 em for each character. */
 const CHARACTER_WIDTH = TEXT_STYLES.cableId.fontSize * 0.6;

@@ -2,7 +2,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { SnapshotSummary } from '../../services/backup/openSnapshot';
 import type { SnapshotReason } from '../../services/backup/snapshotFiles';
 import { formatDayAndTime } from '../../services/text/dates';
-import { formatCount } from '../../services/text/format';
+import { capitalize, formatCount } from '../../services/text/format';
+import { ListCard } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { LinkRow } from '../ui/ListRow';
 
@@ -19,7 +20,7 @@ interface SnapshotRowProps {
   onSelect: (name: string) => void;
 }
 
-export function SnapshotRow({ snapshot, disabled, onSelect }: SnapshotRowProps) {
+function SnapshotRow({ snapshot, disabled, onSelect }: SnapshotRowProps) {
   const { clock } = useServices();
   const { manifest } = snapshot;
   const { label, icon } = REASONS[snapshot.reason];
@@ -30,10 +31,24 @@ export function SnapshotRow({ snapshot, disabled, onSelect }: SnapshotRowProps) 
   return (
     <LinkRow
       icon={icon}
-      title={time.charAt(0).toUpperCase() + time.slice(1)}
+      title={capitalize(time)}
       description={`${label}\n${contents}`}
       disabled={disabled}
       onPress={() => onSelect(snapshot.name)}
     />
+  );
+}
+
+interface SnapshotListProps extends Omit<SnapshotRowProps, 'snapshot'> {
+  snapshots: readonly SnapshotSummary[];
+}
+
+export function SnapshotList({ snapshots, ...rowProps }: SnapshotListProps) {
+  return (
+    <ListCard>
+      {snapshots.map((snapshot) => (
+        <SnapshotRow key={snapshot.name} snapshot={snapshot} {...rowProps} />
+      ))}
+    </ListCard>
   );
 }

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 
-import { AppButton } from '../ui/AppButton';
-import { ErrorNotice } from '../ui/Notice';
-import { TaskProgress } from '../ui/TaskProgress';
+import { AppButton } from './AppButton';
+import { ErrorNotice } from './Notice';
+import { TaskProgress } from './TaskProgress';
 import type { Task } from './useTask';
 
 /** Shows progress and Cancel while `task` runs, and otherwise its error above `children`. */

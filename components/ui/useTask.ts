@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { CancelledError, type TaskObserver } from '../../services/tasks/progress';
-import { useAsyncAction } from '../ui/useAsyncAction';
+import { useAsyncAction } from './useAsyncAction';
 
 export type Task = ReturnType<typeof useTask>;
 
