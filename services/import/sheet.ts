@@ -36,6 +36,7 @@ const PLAIN_LINE = /^[!-~]*$/;
 const INVISIBLE_CHARACTERS =
   /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffe\uffff]/g;
 const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+const HYPHEN_LOOKALIKES = /[\u2010\u2011\u2212]/g;
 const MAX_QUOTED_LENGTH = 40;
 
 export function getCellText(cell: Cell | undefined): string {
@@ -49,6 +50,7 @@ export function normalizeLine(text: string): string {
     .normalize('NFC')
     .replace(FULL_WIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'))
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(HYPHEN_LOOKALIKES, '-')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -57,6 +57,10 @@ describe('cable ID cells', () => {
     });
   });
 
+  it('reads the non-breaking hyphen of a word processor as a hyphen', async () => {
+    expect((await importLines('Jack,Room', 'D\u20111,1')).cableIds).toEqual(['D-1']);
+  });
+
   it.each(['D1-D4', 'D1 D2', 'D1/D2', 'D1&D2', '214A-D'])(
     'keeps %s as one ID and reports that it could be several',
     async (text) => {
