@@ -1,8 +1,9 @@
 import { Asset } from 'expo-asset';
 
+import { groupBy } from '../services/collections';
 import type { FileSystem, Services } from '../services/device/types';
 import { listMediaPaths } from '../services/records/mediaPaths';
-import { groupBy, type Records } from '../services/records/records';
+import type { Records } from '../services/records/records';
 import { RecordRepository } from '../services/storage/RecordRepository';
 import { getSourceFileName } from './sampleData/sampleMedia';
 

@@ -1,5 +1,5 @@
+import { groupBy } from '../../services/collections';
 import { formatRowReference, type RowWarning } from '../../services/import/sheet';
-import { groupBy } from '../../services/records/records';
 import { formatCount } from '../../services/text/format';
 import { PreviewList } from '../ui/PreviewList';
 

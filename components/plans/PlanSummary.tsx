@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProject } from '../../contexts/ProjectContext';
+import { groupBy } from '../../services/collections';
 import { sortByCableId } from '../../services/drops/cableIds';
 import { getPinStatus, PIN_STATUS_LABELS, PIN_STATUSES } from '../../services/media/pins';
 import type { Drop } from '../../services/models/entities';
-import { groupBy } from '../../services/records/records';
 import { formatNumber } from '../../services/text/format';
 import { UndoLine } from '../drops/UndoLine';
 import { AppButton, ButtonRow } from '../ui/AppButton';

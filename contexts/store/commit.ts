@@ -24,7 +24,7 @@ export type Planner<Plan extends Edit> = (
 
 type Stamper = typeof stampChangeSet;
 
-function commit<Plan extends Edit>(planEdit: Planner<Plan>, stamp: Stamper): AppThunk<Plan> {
+function commitPlan<Plan extends Edit>(planEdit: Planner<Plan>, stamp: Stamper): AppThunk<Plan> {
   return (dispatch, getState, { services, repository, commitLock }) =>
     commitLock.runExclusive(async () => {
       const { records } = getState();
@@ -58,12 +58,12 @@ function commit<Plan extends Edit>(planEdit: Planner<Plan>, stamp: Stamper): App
  * the planner's result. When it rejects, neither storage nor the store has changed.
  */
 export function commitEdit<Plan extends Edit>(planEdit: Planner<Plan>): AppThunk<Plan> {
-  return commit(planEdit, stampChangeSet);
+  return commitPlan(planEdit, stampChangeSet);
 }
 
 /** Like `commitEdit`, for records from a backup or another phone, which keep their own times. */
 export function commitVerbatim<Plan extends Edit>(planEdit: Planner<Plan>): AppThunk<Plan> {
-  return commit(planEdit, (_records, changeSet) => changeSet);
+  return commitPlan(planEdit, (_records, changeSet) => changeSet);
 }
 
 /** Reverts `undoEntry`. Does nothing when another change was committed after it. */

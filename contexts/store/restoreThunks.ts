@@ -48,12 +48,12 @@ export function commitWithMedia<Plan extends RestorePlan>(
   observer: TaskObserver = {},
 ): AppThunk<Plan> {
   return async (dispatch, getState, { services }) => {
-    const commitPlan: Committer =
+    const commitRecords: Committer =
       getState().loadStatus === 'ready' ? commitVerbatim : commitRecovery;
     let rollback: Rollback | undefined;
     try {
       return await dispatch(
-        commitPlan(async (records, context) => {
+        commitRecords(async (records, context) => {
           const plan = await planEdit(records, context);
           rollback = await extractMedia(services.fileSystem, archive, plan.mediaCopies, observer);
           return plan;

@@ -1,8 +1,8 @@
+import { sumBy } from '../collections';
 import type { FileSystem } from '../device/types';
 import { removeFiles } from '../files/fileAccess';
 import { getMediaUri } from '../media/mediaFiles';
 import { SaveError, UserError } from '../models/errors';
-import { sumBy } from '../records/records';
 import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import type { Archive, MediaFile } from './archive';
 import { assertFreeSpace } from './freeSpace';

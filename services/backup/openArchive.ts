@@ -1,9 +1,9 @@
+import { sumBy } from '../collections';
 import type { FileReader, FileSystem } from '../device/types';
 import { withFileReader, withFileWriter } from '../files/fileAccess';
 import { detectFileKind, FILE_KIND_LABELS, FILE_SIGNATURE_LENGTH } from '../files/fileKind';
 import { UserError } from '../models/errors';
 import { listMediaPaths } from '../records/mediaPaths';
-import { sumBy } from '../records/records';
 import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import type { Archive, MediaFile } from './archive';
 import { DamagedFileError, ForeignFileError } from './errors';

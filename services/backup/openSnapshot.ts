@@ -33,14 +33,14 @@ function parseManifestLine(line: Uint8Array = new Uint8Array(0)): Manifest {
 
 /** Resolves to the snapshots, newest first. It reads only the first line of each. */
 export async function listSnapshots(fileSystem: FileSystem): Promise<SnapshotSummary[]> {
-  const summarize = async (snapshot: SnapshotFile) => {
+  const summarizeSnapshot = async (snapshot: SnapshotFile) => {
     const uri = getSnapshotUri(fileSystem, snapshot.name);
     const manifest = await withFileReader(fileSystem, uri, async (reader) =>
       parseManifestLine(splitLines(await reader.read(0, MAX_MANIFEST_LINE_BYTES))[0]),
     ).catch(() => null);
     return { ...snapshot, manifest };
   };
-  return Promise.all((await listSnapshotFiles(fileSystem)).map(summarize));
+  return Promise.all((await listSnapshotFiles(fileSystem)).map(summarizeSnapshot));
 }
 
 /** A snapshot has no media of its own: the archive offers the files that are still on the phone. */

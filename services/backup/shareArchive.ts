@@ -42,4 +42,3 @@ export async function shareRawData(
   await writeFile(uri);
   await openShareSheet(services, uri, 'text/plain');
 }
-export { openShareSheet } from '../sharing/sharedFiles';

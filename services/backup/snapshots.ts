@@ -1,9 +1,10 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { groupBy } from '../collections';
 import type { Services } from '../device/types';
 import { removeFiles } from '../files/fileAccess';
 import { SaveError } from '../models/errors';
-import { groupBy, type Records } from '../records/records';
+import type { Records } from '../records/records';
 import { assertFreeSpace } from './freeSpace';
 import { buildManifest } from './manifest';
 import { splitIntoPages } from './recordPages';

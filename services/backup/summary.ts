@@ -1,5 +1,6 @@
+import { sumBy } from '../collections';
 import type { MediaItem } from '../models/entities';
-import { getProjectContents, sumBy, type Records } from '../records/records';
+import { getProjectContents, type Records } from '../records/records';
 import { formatCount } from '../text/format';
 
 export interface MediaCounts {

@@ -1,9 +1,10 @@
+import { sumBy } from '../collections';
 import type { Services } from '../device/types';
 import { withFileReader, withFileWriter } from '../files/fileAccess';
 import { getMediaUri } from '../media/mediaFiles';
 import type { MediaItem } from '../models/entities';
 import { SaveError, UserError } from '../models/errors';
-import { sumBy, type Records } from '../records/records';
+import type { Records } from '../records/records';
 import { CancelledError, createProgressReporter, type TaskObserver } from '../tasks/progress';
 import { formatFileSize } from '../text/fileSize';
 import { formatNumber } from '../text/format';

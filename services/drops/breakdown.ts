@@ -1,6 +1,6 @@
+import { groupBy } from '../collections';
 import type { Drop, DropType, Idf } from '../models/entities';
 import { NO_IDF_LABEL, NO_TYPE_LABEL } from '../models/labels';
-import { groupBy } from '../records/records';
 import { compareKeys, sortByName } from '../text/naturalOrder';
 import { calculateStats, type DropStats } from './stats';
 

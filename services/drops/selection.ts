@@ -54,4 +54,3 @@ export function summarizeFlag(drops: readonly Drop[], flag: DropFlag): boolean |
   if (!drops.some((drop) => drop[flag])) return false;
   return drops.every((drop) => drop[flag]) || 'mixed';
 }
-export type { DropFlag };

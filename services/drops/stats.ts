@@ -1,8 +1,8 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { sumBy } from '../collections';
 import { STAGES, type Drop, type Stage, type Timestamp } from '../models/entities';
-import { sumBy } from '../records/records';
 import { isComplete } from './completion';
 
 export type StageCounts = Record<Stage, number>;

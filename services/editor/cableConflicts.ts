@@ -1,7 +1,8 @@
+import { groupBy } from '../collections';
 import { formatCableIds } from '../drops/cableIds';
 import { getConflictKey, indexByConflictKey, type DropIdentity } from '../drops/duplicates';
 import type { Drop, DropType, Idf } from '../models/entities';
-import { findById, groupBy } from '../records/records';
+import { findById } from '../records/records';
 import { formatList } from '../text/format';
 
 export interface CableConflict {

@@ -1,9 +1,10 @@
+import { sumBy } from '../collections';
 import { getNextSortOrder } from '../drops/breakdown';
 import { buildPreviewItem, type PreviewItem } from '../drops/previewItem';
 import { STAGES, type Drop, type DropType, type Idf } from '../models/entities';
 import { buildDrop, buildIdf, type EditContext } from '../models/factories';
 import { STAGE_LABELS } from '../models/labels';
-import { getProjectContents, sumBy, type Records } from '../records/records';
+import { getProjectContents, type Records } from '../records/records';
 import { indexByName, normalizeName } from '../text/names';
 import type { ImportedDrop } from './importPlan';
 import { formatNames, type NamedDrop } from './namedDrops';

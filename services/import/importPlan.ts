@@ -37,4 +37,3 @@ export function sortWarnings(
       left.rowNumber - right.rowNumber,
   );
 }
-export type { PreviewItem } from '../drops/previewItem';

@@ -75,4 +75,3 @@ export function createWarningReporter(
 ): WarningReporter {
   return (message) => warnings.push({ sheetName, rowNumber, message });
 }
-export { getColumnLetter } from '../text/columnLetter';

@@ -91,4 +91,3 @@ export function removeMediaFiles(fileSystem: FileSystem, files: MediaFiles): Pro
     listMediaPaths(files).map((path) => getMediaUri(fileSystem, path)),
   );
 }
-export { removeFiles };

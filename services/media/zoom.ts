@@ -40,7 +40,7 @@ export function calculateLayout(viewport: Size, image: Size): ZoomLayout {
   return { viewport, fitted, maxScale: Math.max(MIN_MAX_SCALE, 1 / ratio) };
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampNumber(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(max, Math.max(min, value));
 }
@@ -48,13 +48,13 @@ function clamp(value: number, min: number, max: number): number {
 function clampCenter(center: number, viewportLength: number, imageLength: number): number {
   'worklet';
   const margin = Math.min(0.5, viewportLength / imageLength / 2);
-  return clamp(center, margin, 1 - margin);
+  return clampNumber(center, margin, 1 - margin);
 }
 
 /** On each axis the image then covers the viewport or, if it is shorter, is centered in it. */
 export function clampZoom(state: ZoomState, { viewport, fitted, maxScale }: ZoomLayout): ZoomState {
   'worklet';
-  const scale = clamp(state.scale, 1, maxScale);
+  const scale = clampNumber(state.scale, 1, maxScale);
   return {
     scale,
     centerX: clampCenter(state.centerX, viewport.width, fitted.width * scale),
@@ -96,7 +96,7 @@ export function zoomAround(
   layout: ZoomLayout,
 ): ZoomState {
   'worklet';
-  const scale = clamp(requestedScale, 1, layout.maxScale);
+  const scale = clampNumber(requestedScale, 1, layout.maxScale);
   const anchor = toImagePoint(focus, state, layout);
   const ratio = state.scale / scale;
   const centerX = anchor.x + (state.centerX - anchor.x) * ratio;

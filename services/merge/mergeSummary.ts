@@ -1,7 +1,8 @@
 import { countMedia } from '../backup/summary';
+import { sumBy } from '../collections';
 import { getDuplicateIds } from '../drops/duplicates';
 import type { MediaItem } from '../models/entities';
-import { getProjectContents, sumBy, type ProjectContents, type Records } from '../records/records';
+import { getProjectContents, type ProjectContents, type Records } from '../records/records';
 import { formatCount } from '../text/format';
 import { listChangeDetails, type ChangeDetails } from './changeDetails';
 import { compareDrops, type DropChanges } from './dropChanges';

@@ -1,5 +1,5 @@
+import { groupBy } from '../collections';
 import type { Idf, Tombstone } from '../models/entities';
-import { groupBy } from '../records/records';
 import { normalizeName } from '../text/names';
 import { sortByKey } from '../text/naturalOrder';
 import { isDeleted, type Entry } from './replica';

@@ -80,21 +80,3 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
   for (const item of items) itemsById.set(item.id, item);
   return itemsById;
 }
-
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-export function sumBy<Item>(items: readonly Item[], getAmount: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getAmount(item), 0);
-}

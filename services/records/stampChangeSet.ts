@@ -84,7 +84,7 @@ function buildTombstones({ drops, idfs, mediaItems }: ChangeSet, now: Timestamp)
 }
 
 /**
- * The one place that sets `updatedAt`, `fieldUpdatedAt` and `linkUpdatedAt` and that writes
+ * The only function that sets `updatedAt`, `fieldUpdatedAt` and `linkUpdatedAt` and that writes
  * tombstones. It omits records that did not change, and updates a drop whose photo links changed.
  */
 export function stampChangeSet(records: Records, changeSet: ChangeSet, now: Timestamp): ChangeSet {

@@ -1,6 +1,6 @@
+import { groupBy } from '../collections';
 import {
   getProjectContents,
-  groupBy,
   indexById,
   type CollectionTypes,
   type ProjectCollection,

@@ -1,15 +1,10 @@
+import { sumBy } from '../collections';
 import { groupDropsByIdf, groupDropsByType, type DropSection } from '../drops/breakdown';
 import { sortByCableId } from '../drops/cableIds';
 import { calculateStats, type DropStats } from '../drops/stats';
 import type { Drop, Project, ProjectGroup } from '../models/entities';
 import { UserError } from '../models/errors';
-import {
-  getProjectContents,
-  indexById,
-  requireById,
-  sumBy,
-  type Records,
-} from '../records/records';
+import { getProjectContents, indexById, requireById, type Records } from '../records/records';
 import { formatNumber } from '../text/format';
 import { sortByName } from '../text/naturalOrder';
 

@@ -54,7 +54,7 @@ function fillLines(
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
-  const append = (separator: string, text: string, textWidth: number) => {
+  const appendText = (separator: string, text: string, textWidth: number) => {
     const prefix = line === '' ? '' : separator;
     const addedWidth = measureText(prefix, style) + textWidth;
     if (line !== '' && lineWidth + addedWidth > maxWidth) {
@@ -69,10 +69,10 @@ function fillLines(
 
   for (const word of words) {
     const wordWidth = measureText(word, style);
-    if (wordWidth <= maxWordWidth) append(' ', word, wordWidth);
+    if (wordWidth <= maxWordWidth) appendText(' ', word, wordWidth);
     else {
       Array.from(word).forEach((character, index) =>
-        append(index === 0 ? ' ' : '', character, measureText(character, style)),
+        appendText(index === 0 ? ' ' : '', character, measureText(character, style)),
       );
     }
   }

@@ -12,7 +12,7 @@ import { UserError } from '../../services/models/errors';
 import { DEFAULT_DROP_VALUES } from '../../services/models/factories';
 import { applyChangeSet } from '../../services/records/changeSet';
 import { listMediaPaths } from '../../services/records/mediaPaths';
-import { findById, type Records } from '../../services/records/records';
+import { findById, getProjectContents, type Records } from '../../services/records/records';
 import { flattenRecords } from '../../services/storage/storageFormat';
 import {
   getLastSharedBytes,
@@ -150,6 +150,21 @@ describe.each(SEEDS)('after the random history of seed %i', (seed) => {
     for (const { id } of records.projects.filter(({ archived }) => !archived)) {
       const plan = planWorkbookUpdate(records, id, await exportDropSheets(id), IMPORT_CONTEXT);
       expect(plan).toMatchObject({ changes: [], conflicts: [], warnings: [] });
+    }
+  });
+
+  test('a group workbook has a row for each drop of its projects', async () => {
+    const records = getRecords(phone);
+    for (const { id: groupId } of records.groups) {
+      const request = { format: 'groupWorkbook', groupId, includeArchived: true } as const;
+      const { uri } = await phone.store.dispatch(createExport(request));
+      const sheets = await readAppWorkbook(phone.services.fileSystem.getBytes(uri));
+      const dropIds = records.projects
+        .filter((project) => project.groupId === groupId)
+        .flatMap(({ id }) => getProjectContents(records, id).drops.map((drop) => drop.id));
+      expect(sheets.flatMap(({ rows }) => rows.map((row) => row.recordId)).sort()).toEqual(
+        dropIds.sort(),
+      );
     }
   });
 

@@ -1,7 +1,8 @@
+import { groupBy } from '../../collections';
 import { findDuplicateDropIds } from '../../drops/duplicates';
 import type { EditContext } from '../../models/factories';
 import { assertDropLimit } from '../../records/commitRules';
-import { groupBy, type Records } from '../../records/records';
+import type { Records } from '../../records/records';
 import { DropBuilder, type NewRecords } from '../DropBuilder';
 import { buildUndoMessage, type ImportPlan } from '../importPlan';
 import { getCableKey, listNamedDrops } from '../namedDrops';

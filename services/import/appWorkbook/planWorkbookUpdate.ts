@@ -1,8 +1,9 @@
+import { sumBy } from '../../collections';
 import { applyDropValues } from '../../drops/dropValues';
 import { buildPreviewItem, type PreviewItem } from '../../drops/previewItem';
 import { DROP_FLAGS, type Drop, type DropValues, type Project } from '../../models/entities';
 import type { EditContext } from '../../models/factories';
-import { getProjectContents, indexById, sumBy, type Records } from '../../records/records';
+import { getProjectContents, indexById, type Records } from '../../records/records';
 import { DROP_SHEET_HEADERS, NO, YES } from '../../reports/workbookLayout';
 import { buildUndoMessage, sortWarnings, type ImportPlan } from '../importPlan';
 import { createWarningReporter, normalizeLine, type RowWarning } from '../sheet';

@@ -1,9 +1,10 @@
+import { groupBy } from '../../collections';
 import { formatCableIds } from '../../drops/cableIds';
 import { buildPreviewItem, type PreviewItem } from '../../drops/previewItem';
 import type { Drop } from '../../models/entities';
 import type { EditContext } from '../../models/factories';
 import { assertDropLimit } from '../../records/commitRules';
-import { groupBy, type Records } from '../../records/records';
+import type { Records } from '../../records/records';
 import { DropBuilder, type NewRecords } from '../DropBuilder';
 import { buildUndoMessage, sortWarnings, type ImportedDrop, type ImportPlan } from '../importPlan';
 import { formatNames, listNamedDrops, type NamedDrop } from '../namedDrops';

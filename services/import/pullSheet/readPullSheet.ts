@@ -1,6 +1,6 @@
+import { sumBy } from '../../collections';
 import { UserError } from '../../models/errors';
 import { MAX_DROP_SIZE, MAX_DROPS_PER_PROJECT, MAX_IDF_NAME_LENGTH } from '../../models/limits';
-import { sumBy } from '../../records/records';
 import { formatCount, formatNumber } from '../../text/format';
 import { truncateText } from '../../text/truncateText';
 import { PULL_SHEET_ROLES } from '../columns/columnRoles';

@@ -1,6 +1,6 @@
+import { groupBy } from '../../collections';
 import type { PreviewItem } from '../../drops/previewItem';
 import { NO_IDF_LABEL } from '../../models/labels';
-import { groupBy } from '../../records/records';
 import { formatList } from '../../text/format';
 import { isSameName, normalizeName } from '../../text/names';
 import { indexByCableId, type NamedDrop } from '../namedDrops';

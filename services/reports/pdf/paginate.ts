@@ -1,4 +1,4 @@
-import { sumBy } from '../../records/records';
+import { sumBy } from '../../collections';
 
 /** Markup that stays on one page, with its exact height in CSS pixels. */
 export interface Block {

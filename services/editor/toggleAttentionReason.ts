@@ -1,1 +1,0 @@
-export { toggleAttentionReason } from '../drops/attentionReasons';
