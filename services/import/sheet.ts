@@ -10,6 +10,8 @@ export interface SheetRow {
   /** 1-based, as a spreadsheet program shows it. */
   rowNumber: number;
   cells: Cell[];
+  /** Each filled cell has a strikethrough font, which can mean cancelled or finished. */
+  isCrossedOut?: boolean;
 }
 
 export interface Sheet {

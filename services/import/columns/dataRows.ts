@@ -66,7 +66,7 @@ function listTableRows(table: Table, roles: readonly ColumnRole[], warnings: Row
   let blocks = splitIntoBlocks(columnRoles, getHeaderNames(sheet, headerRowIndex));
   let headerLength = Math.max(firstHeaderCells?.length ?? Infinity, columnRoles.length);
 
-  for (const { rowNumber, cells } of listBodyRows(table)) {
+  for (const { rowNumber, cells, isCrossedOut } of listBodyRows(table)) {
     const reference = { sheetName: sheet.name, rowNumber };
     const reportWarning = createWarningReporter(warnings, reference);
     const idText = getCellText(cells[columnRoles.indexOf('cableId')]);
@@ -91,6 +91,9 @@ function listTableRows(table: Table, roles: readonly ColumnRole[], warnings: Row
     if (isTotalsRow(cells, idText)) {
       reportWarning('Skipped: it is a totals row.');
       continue;
+    }
+    if (isCrossedOut) {
+      reportWarning('It is crossed out, and was read anyway. If it is cancelled, delete the row.');
     }
     // In delimited text, an unquoted delimiter inside a value shifts the cells after it.
     const extraCell = sheet.name === null ? cells.slice(headerLength).find(isFilled) : undefined;

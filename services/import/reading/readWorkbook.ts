@@ -48,13 +48,15 @@ function convertWorksheet(worksheet: ExcelJs.Worksheet): Sheet {
   const rows: SheetRow[] = [];
   worksheet.eachRow((row, rowNumber) => {
     const cells: Cell[] = [];
+    let isCrossedOut = true;
     row.eachCell((cell, columnNumber) => {
       const value = convertCell(cell);
       if (!isFilled(value)) return;
       while (cells.length < columnNumber - 1) cells.push('');
       cells.push(value);
+      isCrossedOut &&= cell.font?.strike === true;
     });
-    if (cells.length > 0) rows.push({ rowNumber, cells });
+    if (cells.length > 0) rows.push({ rowNumber, cells, isCrossedOut });
   });
   const isHidden = worksheet.state === 'hidden' || worksheet.state === 'veryHidden';
   return { name: worksheet.name, isHidden, rows };

@@ -132,6 +132,23 @@ describe('table layouts', () => {
     });
   });
 
+  it('reads a row that is crossed out, and reports it', async () => {
+    const rows = [
+      ['Cable ID', 'Room'],
+      ['A-01', 'Lobby'],
+      ['A-02', 'Lab'],
+    ];
+    const bytes = await buildXlsx({ Cables: rows }, (worksheet) => {
+      worksheet.getCell('B2').font = { strike: true };
+      worksheet.getRow(3).font = { strike: true };
+    });
+
+    expect(await importFile(bytes)).toMatchObject({
+      cableIds: ['A-01', 'A-02'],
+      warningRowNumbers: [3],
+    });
+  });
+
   it('repeats a merged cell for each of its rows', async () => {
     const rows = [
       ['IDF', 'Room', 'Jack'],
