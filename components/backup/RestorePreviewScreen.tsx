@@ -32,8 +32,8 @@ interface RestorePreviewScreenProps {
 function describeRestore(records: Records, archive: Archive, choices: RestoreChoices) {
   const addedCount = listChosenIds(choices, 'add').length;
   if (addedCount > 0) return formatCount(addedCount, 'project');
-  const hasMerges = listChosenIds(choices, 'merge').length > 0;
-  return !hasMerges && hasNewGlobalRecords(records, archive) ? 'types, templates and groups' : null;
+  const mergedIds = listChosenIds(choices, 'merge');
+  return hasNewGlobalRecords(records, archive, mergedIds) ? 'types, templates and groups' : null;
 }
 
 function getButtonLabel(restoredSubject: string | null, mergedCount: number): string {

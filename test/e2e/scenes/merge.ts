@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addHours } from 'date-fns/addHours';
 
 import { shareProject } from '../../../contexts/store/backupThunks';
 import { commitEdit } from '../../../contexts/store/commit';
@@ -76,12 +77,16 @@ async function editProject(phone: TestPhone, projectId: string): Promise<void> {
 }
 
 /** Gives the project to a phone in Node, and resolves to the file that it shares back. */
-async function createCrewFile(page: Page, projectId: string): Promise<PickedFile> {
+async function createCrewFile(
+  page: Page,
+  projectId: string,
+  makeEdits = editProject,
+): Promise<PickedFile> {
   const file = await catchDownload(findButton(page, 'Create and share'));
   const phone = await createTestStore();
   phone.services.clock.setTime(new Date());
   await restoreBytes(phone, new Uint8Array(file.buffer));
-  await editProject(phone, projectId);
+  await makeEdits(phone, projectId);
   await phone.store.dispatch(
     shareProject(projectId, { includesPhotos: false, includesPlans: false }),
   );
@@ -137,6 +142,30 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await openReview(page, 'longest');
       await scrollToText(page, /will be deleted/);
+    },
+  },
+  {
+    name: 'review-notes-longest',
+    url: '/projects/longest/share?data=extreme',
+    async prepare(page) {
+      await openReview(page, 'longest');
+      await scrollToText(page, 'Too long to keep both');
+    },
+  },
+  {
+    name: 'review-returning',
+    url: DEPOT_URL,
+    async prepare(page) {
+      const file = await createCrewFile(page, 'depot', async ({ store, services }) => {
+        // Later than the deletion below.
+        services.clock.setTime(addHours(new Date(), 1));
+        await store.dispatch(setDropFlag('depot', new Set(['depotMA001']), 'attention', true));
+      });
+      await openApp(page, '/projects/depot/drop/depotMA001');
+      await tapButtons(page, 'Delete drop', 'Delete 1 drop');
+      await findButton(page, 'Undo').waitFor();
+      await chooseArchive(page, '/projects/depot/merge', file);
+      await waitForText(page, '1 drop will come back');
     },
   },
   {
