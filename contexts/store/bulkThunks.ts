@@ -48,8 +48,7 @@ export function revealDrops(projectId: string, drops: readonly Drop[]): AppThunk
     const { searchText, filters } = selectDropQuery(getState(), projectId);
     const predicates = createFilterPredicates(filters, new Set());
     const areListed =
-      searchText.trim() === '' &&
-      predicates.every((predicate) => drops.every(predicate));
+      searchText.trim() === '' && predicates.every((predicate) => drops.every(predicate));
     if (!areListed) await dispatch(resetDropFilters(projectId));
   };
 }
