@@ -111,6 +111,11 @@ module.exports = defineConfig(
           NETWORK_GLOBALS.map((property) => ({ object, property, message: NETWORK_MESSAGE })),
         ),
         ...NETWORK_METHODS.map((property) => ({ property, message: NETWORK_MESSAGE })),
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open the screen twice. Use router.navigate.',
+        },
         { property: 'toSorted', message: HERMES_MESSAGE },
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },

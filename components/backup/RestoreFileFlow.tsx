@@ -14,18 +14,18 @@ export function RestoreFileFlow({ archive, onCancel }: { archive: Archive; onCan
   const [pendingProjectIds, setPendingProjectIds] = useState<string[]>([]);
   const [projectId, ...laterProjectIds] = pendingProjectIds;
 
-  function continueWith(projectIds: string[]): void {
+  function continueMerges(projectIds: string[]): void {
     if (projectIds.length > 0) setPendingProjectIds(projectIds);
     else router.dismissTo('/');
   }
 
   /** Of several projects, only those with changes get a preview: a backup can hold dozens. */
   function startMerges(projectIds: string[]): void {
-    if (projectIds.length < 2) return continueWith(projectIds);
+    if (projectIds.length < 2) return continueMerges(projectIds);
     const { records } = store.getState();
     const changedIds = projectIds.filter((id) => hasMergeChanges(records, archive, id));
     if (changedIds.length === 0) showToast('Nothing new to merge in this file');
-    continueWith(changedIds);
+    continueMerges(changedIds);
   }
 
   return projectId ? (
@@ -33,7 +33,7 @@ export function RestoreFileFlow({ archive, onCancel }: { archive: Archive; onCan
       key={projectId}
       archive={archive}
       projectId={projectId}
-      onDone={() => continueWith(laterProjectIds)}
+      onDone={() => continueMerges(laterProjectIds)}
       onCancel={() => setPendingProjectIds([])}
     />
   ) : (

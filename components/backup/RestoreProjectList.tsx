@@ -27,7 +27,7 @@ export function RestoreProjectList({
 }: RestoreProjectListProps) {
   if (projects.length === 0) return null;
   const Row = areOnPhone ? ExistingProjectRow : NewProjectRow;
-  const setAll = (choice: RestoreChoice) =>
+  const setAllChoices = (choice: RestoreChoice) =>
     onChange({ ...choices, ...Object.fromEntries(projects.map(({ id }) => [id, choice])) });
   const areAllSkipped = projects.every(({ id }) => choices[id] === 'skip');
   const offersAddAll = areAllSkipped && !areOnPhone;
@@ -41,7 +41,7 @@ export function RestoreProjectList({
               variant="text"
               label={offersAddAll ? 'Add all' : 'Skip all'}
               disabled={disabled || (areAllSkipped && areOnPhone)}
-              onPress={() => setAll(offersAddAll ? 'add' : 'skip')}
+              onPress={() => setAllChoices(offersAddAll ? 'add' : 'skip')}
             />
           )
         }

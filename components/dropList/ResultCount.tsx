@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { formatCount, formatNumber } from '../../services/text/format';
 import { AppText } from '../ui/AppText';
-import { MAX_COMPACT_FONT_SCALE } from '../ui/theme';
 import { useDropFilters } from './useDropFilters';
 
 interface ResultCountProps {
@@ -23,7 +22,7 @@ export function ResultCount({ rowCount, dropCount, showsRangeHint }: ResultCount
       color="onSurfaceVariant"
       numberOfLines={2}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
       aria-live="polite"
       style={styles.text}
     >

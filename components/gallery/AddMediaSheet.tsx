@@ -39,7 +39,7 @@ export function AddMediaSheet({ initialKind, mediaImport, onDismiss }: AddMediaS
     );
   }
 
-  const importFrom = (source: 'pickFile' | 'pickImages' | 'takePhoto') => () => {
+  const buildImportHandler = (source: 'pickFile' | 'pickImages' | 'takePhoto') => () => {
     onDismiss();
     mediaImport[source]({ kind });
   };
@@ -50,15 +50,15 @@ export function AddMediaSheet({ initialKind, mediaImport, onDismiss }: AddMediaS
         icon="image-multiple-outline"
         title="Photo library"
         description={`Up to ${MAX_SELECTION_COUNT} at once`}
-        onPress={importFrom('pickImages')}
+        onPress={buildImportHandler('pickImages')}
       />
       <ListRow
         icon="folder-outline"
         title="Files"
         description="A PNG or JPEG image, such as one from an email"
-        onPress={importFrom('pickFile')}
+        onPress={buildImportHandler('pickFile')}
       />
-      <ListRow icon="camera-outline" title="Camera" onPress={importFrom('takePhoto')} />
+      <ListRow icon="camera-outline" title="Camera" onPress={buildImportHandler('takePhoto')} />
     </BottomSheet>
   );
 }

@@ -14,7 +14,7 @@ interface CameraDeniedSheetProps {
 export function CameraDeniedSheet({ onPickImages, onPickFile, onDismiss }: CameraDeniedSheetProps) {
   const { imagePicker } = useServices();
 
-  const dismissBefore = (action: () => void) => () => {
+  const buildPressHandler = (action: () => void) => () => {
     onDismiss();
     action();
   };
@@ -28,21 +28,23 @@ export function CameraDeniedSheet({ onPickImages, onPickFile, onDismiss }: Camer
       <AppButton
         icon="cog-outline"
         label="Open settings"
-        onPress={dismissBefore(() => void imagePicker.openSystemSettings().catch(showErrorToast))}
+        onPress={buildPressHandler(
+          () => void imagePicker.openSystemSettings().catch(showErrorToast),
+        )}
       />
       <AppButton
         compact
         variant="outlined"
         icon="image-multiple-outline"
         label="Choose from library"
-        onPress={dismissBefore(onPickImages)}
+        onPress={buildPressHandler(onPickImages)}
       />
       <AppButton
         compact
         variant="outlined"
         icon="folder-outline"
         label="Choose a file"
-        onPress={dismissBefore(onPickFile)}
+        onPress={buildPressHandler(onPickFile)}
       />
     </BottomSheet>
   );

@@ -14,7 +14,7 @@ export function ReorderIdfsSheet({ onDismiss }: { onDismiss: () => void }) {
   const dispatch = useAppDispatch();
   const project = useProject();
   const idfs = useAppSelector((state) => selectIdfs(state, project.id));
-  const moveBy = (idfId: string, offset: -1 | 1) =>
+  const moveIdfBy = (idfId: string, offset: -1 | 1) =>
     void dispatch(moveIdf(project.id, idfId, offset)).catch(showErrorToast);
   return (
     <BottomSheet title="Reorder IDFs" onDismiss={onDismiss}>
@@ -25,13 +25,13 @@ export function ReorderIdfsSheet({ onDismiss }: { onDismiss: () => void }) {
             icon="arrow-up"
             label={`Move ${name} up`}
             disabled={index === 0}
-            onPress={() => moveBy(id, -1)}
+            onPress={() => moveIdfBy(id, -1)}
           />
           <IconButton
             icon="arrow-down"
             label={`Move ${name} down`}
             disabled={index === idfs.length - 1}
-            onPress={() => moveBy(id, 1)}
+            onPress={() => moveIdfBy(id, 1)}
           />
         </View>
       ))}

@@ -15,6 +15,9 @@ import { ExampleTable } from './ExampleTable';
 import { StepScreen } from './StepScreen';
 import { useImportSource, type ImportSource } from './useImportSource';
 
+/** More pasted rows scroll inside the field, which would otherwise grow by thousands of lines. */
+const MAX_VISIBLE_LINE_COUNT = 8;
+
 export interface ImportIntroduction {
   title: string;
   icon: IconName;
@@ -68,6 +71,7 @@ export function ImportFlow<Content>({
       >
         <TextField
           multiline
+          numberOfLines={MAX_VISIBLE_LINE_COUNT}
           autoFocus
           autoCorrect={false}
           autoCapitalize="none"

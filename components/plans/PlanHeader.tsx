@@ -51,9 +51,9 @@ interface PlacementHeaderProps {
 export function PlacementHeader({ plan, queue, zoom, onClose }: PlacementHeaderProps) {
   const head = useAppSelector((state) => queue && selectPinQueueHead(state, plan.projectId, queue));
 
-  function zoomBy(factor: number) {
+  function multiplyScale(factor: number) {
     const state = zoom.getState();
-    zoom.animateTo({ ...state, scale: state.scale * factor });
+    zoom.animateToState({ ...state, scale: state.scale * factor });
   }
 
   return (
@@ -66,9 +66,13 @@ export function PlacementHeader({ plan, queue, zoom, onClose }: PlacementHeaderP
       <IconButton
         icon="magnify-minus-outline"
         label="Zoom out"
-        onPress={() => zoomBy(1 / ZOOM_STEP)}
+        onPress={() => multiplyScale(1 / ZOOM_STEP)}
       />
-      <IconButton icon="magnify-plus-outline" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+      <IconButton
+        icon="magnify-plus-outline"
+        label="Zoom in"
+        onPress={() => multiplyScale(ZOOM_STEP)}
+      />
     </ScreenHeader>
   );
 }

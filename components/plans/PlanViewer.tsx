@@ -62,7 +62,7 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
 
   function showPin(dropId: string) {
     const drop = findById(pinnedDrops, dropId);
-    if (drop) zoom.animateTo(centerOn(drop.pin, zoom.getState()));
+    if (drop) zoom.animateToState(centerOn(drop.pin, zoom.getState()));
     selectPin(dropId);
   }
 

@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ProgressBar } from '../ui/ProgressBar';
-import { SPACING } from '../ui/theme';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { describeAttention } from './AttentionBanner';
 
@@ -59,7 +59,11 @@ export function ProgressCard({
               </AppText>
             )}
           </View>
-          <AppText variant="title" color={isComplete ? 'success' : 'onSurface'}>
+          <AppText
+            variant="title"
+            color={isComplete ? 'success' : 'onSurface'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {percentText}
           </AppText>
         </View>

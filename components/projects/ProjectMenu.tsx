@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
-import { useAppDispatch } from '../../contexts/store/hooks';
+import { useAppDispatch, useAppStore } from '../../contexts/store/hooks';
 import { setProjectArchived, setProjectGroup } from '../../contexts/store/projectThunks';
+import { selectGroups } from '../../contexts/store/selectors';
+import { findById } from '../../services/records/records';
 import { GroupPickerSheet } from '../groups/GroupPickerSheet';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
@@ -14,6 +16,7 @@ import { DeleteProjectDialog } from './DeleteProjectDialog';
 export function ProjectMenu() {
   const dispatch = useAppDispatch();
   const { id, name, groupId, archived } = useProject();
+  const store = useAppStore();
   const [overlay, setOverlay] = useState<'menu' | 'group' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
 
@@ -22,6 +25,13 @@ export function ProjectMenu() {
     if (archived) return;
     navigateBack();
     showToast(`Archived “${name}”`);
+  }
+
+  async function moveToGroup(nextGroupId: string | null) {
+    if (nextGroupId === groupId) return;
+    await dispatch(setProjectGroup(id, nextGroupId));
+    const group = findById(selectGroups(store.getState()), nextGroupId);
+    showToast(group ? `Moved to “${group.name}”` : 'Removed from its group');
   }
 
   const items: MenuItem[] = [
@@ -64,9 +74,7 @@ export function ProjectMenu() {
       {overlay === 'group' && (
         <GroupPickerSheet
           value={groupId}
-          onChange={(nextGroupId) =>
-            void dispatch(setProjectGroup(id, nextGroupId)).catch(showErrorToast)
-          }
+          onChange={(nextGroupId) => void moveToGroup(nextGroupId).catch(showErrorToast)}
           onDismiss={closeOverlay}
         />
       )}

@@ -3,13 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-import {
-  CONTENT_COLUMN,
-  createThemedStyles,
-  FONTS,
-  MAX_COMPACT_FONT_SCALE,
-  SPACING,
-} from '../ui/theme';
+import { CONTENT_COLUMN, createThemedStyles, FONTS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
@@ -48,7 +42,7 @@ export function ProjectTabBar({ state, descriptors, navigation, insets }: Bottom
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
                 style={isActive && styles.activeLabel}
               >
                 {label}

@@ -23,15 +23,14 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  const isFitted = textProps.adjustsFontSizeToFit;
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
   // With a lineHeight, iOS shrinks fitted text to 4 points whenever its frame is rounded down.
-  const textStyle = textProps.adjustsFontSizeToFit
-    ? { fontFamily, fontSize }
-    : TEXT_STYLES[variant];
+  const textStyle = isFitted ? { fontFamily, fontSize } : TEXT_STYLES[variant];
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={isFitted ? MAX_COMPACT_FONT_SCALE : inheritedMaxScale}
       {...textProps}
       style={[textStyle, { color: colors[color] }, style]}
     />

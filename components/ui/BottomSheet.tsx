@@ -55,6 +55,8 @@ function SheetModal({
   }, [translateY]);
 
   const isFullHeight = layout === 'fill';
+  // Rows have no text field, and must not move when the screen's keyboard finishes closing.
+  const paddingBottom = Math.max(layout === 'rows' ? 0 : keyboardHeight, insets.bottom);
   const maxHeight = bounds.height + insets.bottom - TOP_MARGIN;
   return (
     <Modal
@@ -73,7 +75,7 @@ function SheetModal({
         style={[
           styles.sheet,
           isFullHeight ? { height: maxHeight } : { maxHeight },
-          { paddingBottom: Math.max(keyboardHeight, insets.bottom), transform: [{ translateY }] },
+          { paddingBottom, transform: [{ translateY }] },
         ]}
       >
         <View style={styles.header}>

@@ -50,7 +50,7 @@ export function Overlay({ children }: PropsWithChildren) {
 }
 
 /**
- * The safe area's size in dp. On iOS, Paper's modal surface is two nested views that share out its
+ * The safe area's size in dp. On iOS, Paper's modal surface is two nested views that split its
  * style, so `flex`, `maxWidth` and percentages on it or on its child do not work.
  */
 export function useOverlayBounds() {

@@ -17,6 +17,7 @@ type InputProps = Pick<
   TextInputProps,
   | 'placeholder'
   | 'multiline'
+  | 'numberOfLines'
   | 'autoFocus'
   | 'autoCapitalize'
   | 'autoCorrect'

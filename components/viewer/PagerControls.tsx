@@ -5,14 +5,14 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import type { Pager } from './usePager';
 
-export function PagerControls({ pager: { index, count, moveBy } }: { pager: Pager }) {
+export function PagerControls({ pager: { index, count, showItemAtOffset } }: { pager: Pager }) {
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
         label="Previous"
         disabled={index <= 0}
-        onPress={() => moveBy(-1)}
+        onPress={() => showItemAtOffset(-1)}
       />
       <AppText variant="secondary" color="onSurfaceVariant">
         {`${formatNumber(index + 1)} of ${formatNumber(count)}`}
@@ -21,7 +21,7 @@ export function PagerControls({ pager: { index, count, moveBy } }: { pager: Page
         icon="chevron-right"
         label="Next"
         disabled={index >= count - 1}
-        onPress={() => moveBy(1)}
+        onPress={() => showItemAtOffset(1)}
       />
     </View>
   );

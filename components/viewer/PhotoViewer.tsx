@@ -59,7 +59,7 @@ export function PhotoViewer({ photo, pager, actions }: PhotoViewerProps) {
   return (
     <Screen layout="fill" header={header}>
       <ArchivedBanner hasMargins />
-      <PhotoCanvas key={photo.id} photo={photo} onSwipe={pager.moveBy} />
+      <PhotoCanvas key={photo.id} photo={photo} onSwipe={pager.showItemAtOffset} />
       <ViewerPanel>
         <Touchable
           label={photo.caption ? `Caption: ${photo.caption}` : 'Add a caption'}

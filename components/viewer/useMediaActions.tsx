@@ -32,31 +32,31 @@ export function useMediaActions(item: MediaItem) {
 
   const shareItem = () => runAction(() => shareMediaItem(services, item).catch(showErrorToast));
 
-  const openEditor = (name: OverlayName) => ({
+  const getOverlayItemProps = (name: OverlayName) => ({
     disabled: archived,
     onPress: () => setOverlayName(name),
   });
   const linkCount = item.dropIds.length;
   const menuItems: MenuItem[] = [
-    { icon: 'pencil-outline', title: 'Edit caption', ...openEditor('caption') },
+    { icon: 'pencil-outline', title: 'Edit caption', ...getOverlayItemProps('caption') },
     {
       icon: 'link-variant',
       title: 'Link drops',
       description: linkCount > 0 ? formatCount(linkCount, 'linked drop') : undefined,
-      ...openEditor('links'),
+      ...getOverlayItemProps('links'),
     },
     {
       icon: KIND_ICONS[item.kind],
       title: 'Change kind',
       description: MEDIA_KIND_LABELS[item.kind],
-      ...openEditor('kind'),
+      ...getOverlayItemProps('kind'),
     },
     { icon: 'share-variant-outline', title: 'Share', onPress: shareItem },
     {
       icon: 'trash-can-outline',
       title: `Delete ${getKindNoun(item.kind)}`,
       destructive: true,
-      ...openEditor('delete'),
+      ...getOverlayItemProps('delete'),
     },
   ];
 

@@ -23,11 +23,11 @@ export function usePager(item: MediaItem, { dropId, kind }: ViewerScope) {
   );
   const index = items.findIndex(({ id }) => id === item.id);
 
-  function moveBy(step: number) {
+  function showItemAtOffset(step: number) {
     const nextItem = items[index + step];
     if (!nextItem) return;
     router.setParams({ mediaId: nextItem.id, dropId: isDropPhoto ? dropId : undefined });
   }
 
-  return { index, count: items.length, moveBy };
+  return { index, count: items.length, showItemAtOffset };
 }

@@ -42,7 +42,7 @@ export function useZoom(
     centerY.set(state.centerY);
   };
 
-  const animateTo = (requestedState: ZoomState) => {
+  const animateToState = (requestedState: ZoomState) => {
     'worklet';
     const state = clampZoom(requestedState, layout);
     scale.set(withTiming(state.scale, ANIMATION));
@@ -58,5 +58,5 @@ export function useZoom(
 
   const isMeasured = viewport !== null;
   const sharedState = { scale, centerX, centerY };
-  return { layout, isMeasured, sharedState, getState, setState, animateTo, measureViewport };
+  return { layout, isMeasured, sharedState, getState, setState, animateToState, measureViewport };
 }

@@ -27,7 +27,7 @@ export interface ZoomGestureOptions {
 }
 
 export function useZoomGestures(
-  { layout, getState, setState, animateTo }: Zoom,
+  { layout, getState, setState, animateToState }: Zoom,
   { onTap, onSwipe, isDoubleTapDisabled }: ZoomGestureOptions,
 ) {
   const isSwiping = useSharedValue(false);
@@ -40,7 +40,7 @@ export function useZoomGestures(
       const state = getState();
       setState(zoomAround(state, { x: focalX, y: focalY }, state.scale * scaleChange, layout));
     })
-    .onEnd(() => animateTo(getState()));
+    .onEnd(() => animateToState(getState()));
 
   const pan = Gesture.Pan()
     .withTestId('pan')
@@ -56,7 +56,7 @@ export function useZoomGestures(
       const glide = { x: velocityX * GLIDE_SECONDS, y: velocityY * GLIDE_SECONDS };
       const swipeDistance = translationX + glide.x;
       swipeOffset.set(withTiming(0));
-      if (!isSwiping.get()) animateTo(panBy(getState(), glide, layout));
+      if (!isSwiping.get()) animateToState(panBy(getState(), glide, layout));
       else if (onSwipe && isCompleted && Math.abs(swipeDistance) >= MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, swipeDistance < 0 ? 1 : -1);
       }
@@ -67,7 +67,7 @@ export function useZoomGestures(
     .enabled(!isDoubleTapDisabled)
     .numberOfTaps(2)
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
-    .onStart(({ x, y }) => animateTo(getDoubleTapZoom(getState(), { x, y }, layout)));
+    .onStart(({ x, y }) => animateToState(getDoubleTapZoom(getState(), { x, y }, layout)));
 
   // It does not wait for a second tap, so that a pin responds at once.
   const tap = Gesture.Tap()

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SAVE_FAILED_MESSAGE } from '../../services/models/errors';
-import { enterText, pressButtons } from '../support/actions';
+import { enterText, pressButtons, pressControl } from '../support/actions';
 import {
   buildTestDrop,
   buildTestDrops,
+  buildTestGroup,
   buildTestIdf,
   buildTestMediaItem,
   buildTestProject,
@@ -157,4 +158,18 @@ describe('the project menu', () => {
 
     expect((await readStoredRecords()).projects[0].archived).toBe(false);
   });
+});
+
+test('moving a project to a group names that group', async () => {
+  const group = buildTestGroup({ name: 'Campus' });
+  const { readStoredRecords } = await renderApp({
+    records: buildTestRecords({ groups: [group] }),
+    initialUrl: '/projects/project1',
+  });
+
+  await pressButtons('Project menu', 'Move to a group');
+  await pressControl('radio', 'Campus');
+
+  expect(screen.getByText('Moved to “Campus”')).toBeOnTheScreen();
+  expect((await readStoredRecords()).projects).toMatchObject([{ groupId: group.id }]);
 });
