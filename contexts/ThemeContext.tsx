@@ -1,5 +1,5 @@
 import { createContext, useContext, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import type { Preference } from '../services/storage/preferences';
 import { usePreference } from './usePreference';
@@ -11,7 +11,10 @@ export const THEME_PREFERENCE: Preference<ThemeName | 'system'> = {
   defaultValue: 'system',
 };
 
-const ThemeContext = createContext<ThemeName>('light');
+/** The default serves the error boundary, which is outside the provider. */
+const ThemeContext = createContext<ThemeName>(
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';

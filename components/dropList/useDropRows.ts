@@ -1,11 +1,12 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useProject } from '../../contexts/ProjectContext';
 import { selectDropQuery } from '../../contexts/store/dropListSettings';
 import { createDropRowsSelector } from '../../contexts/store/dropSelectors';
 import { useAppSelector } from '../../contexts/store/hooks';
 import type { Drop } from '../../services/models/entities';
+import { useDelayedValue } from '../ui/useDelayedValue';
 import { useLastDefined } from '../ui/useLastDefined';
 
 const NO_ROWS: readonly Drop[] = [];
@@ -21,8 +22,7 @@ export function useDropRows() {
     sort,
     searchText: typedText,
   } = useAppSelector((state) => selectDropQuery(state, projectId));
-  // Deferred, so that rendering the rows does not delay typing.
-  const searchText = useDeferredValue(typedText);
+  const searchText = useDelayedValue(typedText);
   const query = useMemo(() => ({ searchText, filters, sort }), [searchText, filters, sort]);
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const isFocused = useIsFocused();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BackupReminder } from '../backup/BackupReminder';
@@ -7,6 +7,7 @@ import { AppButton } from '../ui/AppButton';
 import { Screen, useBottomInset } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../ui/theme';
+import { useDelayedValue } from '../ui/useDelayedValue';
 import { HomeHeader } from './HomeHeader';
 import { ProjectDirectory } from './ProjectDirectory';
 import { SearchResults } from './SearchResults';
@@ -16,7 +17,7 @@ const FLOATING_BUTTON_CLEARANCE = 96;
 export function HomeScreen() {
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
-  const deferredText = useDeferredValue(searchText.trim());
+  const searchTerm = useDelayedValue(searchText.trim());
   return (
     <Screen layout="fill" avoidsKeyboard header={<HomeHeader />}>
       <SearchField
@@ -26,8 +27,8 @@ export function HomeScreen() {
         onChangeText={setSearchText}
         style={styles.search}
       />
-      {deferredText ? (
-        <SearchResults text={deferredText} onClear={() => setSearchText('')} />
+      {searchTerm ? (
+        <SearchResults text={searchTerm} onClear={() => setSearchText('')} />
       ) : (
         <>
           <ScrollView

@@ -69,3 +69,25 @@ test('returning from the editor keeps the scroll position', async ({ page }) => 
   await tapButtons(page, 'Close');
   await expect.poll(() => row.boundingBox()).toEqual(scrolledBox);
 });
+
+test('scrolling right after a search is cleared shows the rows further down', async ({ page }) => {
+  await openApp(page, NORTHGATE_URL);
+  await page.getByRole('searchbox').fill('2a-0');
+  await expect(page.getByText(/ of 1,400 drops/).last()).toBeVisible();
+  const scroller = await page.getByLabel(/^2A-001/).evaluateHandle((row) => {
+    let element: Element = row;
+    while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement!;
+    return element;
+  });
+
+  await page.getByLabel('Clear search').tap();
+  await scroller.evaluate(async (element) => {
+    for (let frame = 0; frame < 120; frame++) {
+      element.scrollTop += 40;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+
+  await expect(page.getByText('1,400 drops', { exact: true })).toBeVisible();
+  await expect(getRow(page, '1A-007')).not.toBeInViewport();
+});
