@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 12;
 const LONG_PRESS_MS = 800;
+/** A finger that lifts while moving starts a fling, and Chromium then drops the next tap's click. */
+const RELEASE_DELAY_MS = 150;
 
 interface Point {
   x: number;
@@ -36,6 +38,7 @@ async function performTouch(
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     await sendTouch('touchMove', getTouchPoints(step / MOVE_STEP_COUNT));
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await sendTouch('touchEnd', []);
   await session.detach();
 }
