@@ -40,13 +40,13 @@ export function MergeReviewScreen({
   const { clock } = useServices();
   const project = useAppSelector((state) => selectProject(state, projectId));
   const task = useTask();
-  const [keptNoteIds, setKeptNoteIds] = useState<ReadonlySet<string>>(new Set());
+  const [combinedNoteIds, setCombinedNoteIds] = useState<ReadonlySet<string>>(new Set());
   const fileTime = formatDayAndTime(archive.createdAt, clock.now());
 
   const startMerge = () =>
     task.runTask(async (observer) => {
       await waitForRender();
-      onMerged(await dispatch(mergeArchive(archive, projectId, { keptNoteIds, observer })));
+      onMerged(await dispatch(mergeArchive(archive, projectId, { combinedNoteIds, observer })));
     });
   const unarchiveProject = () => task.runTask(() => dispatch(setProjectArchived(projectId, false)));
 
@@ -90,8 +90,8 @@ export function MergeReviewScreen({
       <MergeNotices summary={summary} />
       <ReplacedNoteList
         notes={summary.replacedNotes}
-        keptNoteIds={keptNoteIds}
-        onChange={setKeptNoteIds}
+        combinedNoteIds={combinedNoteIds}
+        onChange={setCombinedNoteIds}
         disabled={task.isPending}
       />
       <ChangeLists summary={summary} />

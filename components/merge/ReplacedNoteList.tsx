@@ -11,14 +11,14 @@ const PAGE_NOTE_COUNT = 20;
 
 interface ReplacedNoteListProps {
   notes: readonly ReplacedNote[];
-  keptNoteIds: ReadonlySet<string>;
-  onChange: (keptNoteIds: ReadonlySet<string>) => void;
+  combinedNoteIds: ReadonlySet<string>;
+  onChange: (combinedNoteIds: ReadonlySet<string>) => void;
   disabled: boolean;
 }
 
 export function ReplacedNoteList({
   notes,
-  keptNoteIds,
+  combinedNoteIds,
   onChange,
   disabled,
 }: ReplacedNoteListProps) {
@@ -26,11 +26,11 @@ export function ReplacedNoteList({
   if (notes.length === 0) return null;
 
   const keepableIds = notes.filter(({ keptNotes }) => keptNotes).map(({ drop }) => drop.id);
-  const isEveryNoteKept = keptNoteIds.size === keepableIds.length;
+  const isEveryNoteKept = combinedNoteIds.size === keepableIds.length;
   const nextCount = Math.min(notes.length - shownCount, PAGE_NOTE_COUNT);
 
   function toggleNote(dropId: string): void {
-    const dropIds = new Set(keptNoteIds);
+    const dropIds = new Set(combinedNoteIds);
     if (!dropIds.delete(dropId)) dropIds.add(dropId);
     onChange(dropIds);
   }
@@ -54,7 +54,7 @@ export function ReplacedNoteList({
         <ReplacedNoteCard
           key={note.drop.id}
           note={note}
-          isKept={keptNoteIds.has(note.drop.id)}
+          isKept={combinedNoteIds.has(note.drop.id)}
           onToggle={() => toggleNote(note.drop.id)}
           disabled={disabled}
         />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../contexts/store/hooks';
 import { selectPinnedDrops } from '../../contexts/store/mediaSelectors';
-import { movePin, placeNextPin } from '../../contexts/store/pinThunks';
+import { movePin, pinNextDrop } from '../../contexts/store/pinThunks';
 import { selectDrops } from '../../contexts/store/selectors';
 import { createPinQueue, type PinQueue } from '../../services/media/pinQueue';
 import { findNearestPin, isOnImage } from '../../services/media/pins';
@@ -75,7 +75,7 @@ export function PlanViewer({ plan, initialDropId, pager, actions }: PlanViewerPr
     haptics.playTap();
     const change =
       mode.name === 'place'
-        ? dispatch(placeNextPin(plan, mode.queue, imagePoint))
+        ? dispatch(pinNextDrop(plan, mode.queue, imagePoint))
         : dispatch(movePin(plan, mode.dropId, imagePoint)).then(stopPlacing);
     change.catch(showErrorToast);
   }

@@ -6,7 +6,7 @@ import { useProject } from '../../contexts/ProjectContext';
 import { useAppSelector } from '../../contexts/store/hooks';
 import { selectDropTypes, selectIdfs } from '../../contexts/store/selectors';
 import { formatCableIds } from '../../services/drops/cableIds';
-import { filterDrops, type PickerQuery } from '../../services/media/pickerQuery';
+import { filterPickerDrops, type PickerQuery } from '../../services/media/pickerQuery';
 import type { Drop } from '../../services/models/entities';
 import { NO_IDF_LABEL } from '../../services/models/labels';
 import { DropHeading, useDropHint } from '../drops/DropHeading';
@@ -37,7 +37,7 @@ export function DropPicker({ drops, emptyState, checkedIds, onSelect }: DropPick
   const idfs = useAppSelector((state) => selectIdfs(state, projectId));
   const [query, setQuery] = useState(EMPTY_QUERY);
   const matchingDrops = useMemo(
-    () => filterDrops(drops, dropTypes, query),
+    () => filterPickerDrops(drops, dropTypes, query),
     [drops, dropTypes, query],
   );
   const idfOptions = useMemo(() => {

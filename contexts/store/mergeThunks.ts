@@ -11,7 +11,7 @@ import { commitWithMedia } from './restoreThunks';
 
 interface MergeOptions {
   /** The drops whose note on this phone is kept beside the file's. */
-  keptNoteIds?: ReadonlySet<string>;
+  combinedNoteIds?: ReadonlySet<string>;
   observer?: TaskObserver;
 }
 
@@ -19,7 +19,7 @@ interface MergeOptions {
 export function mergeArchive(
   archive: Archive,
   projectId: string,
-  { keptNoteIds, observer }: MergeOptions = {},
+  { combinedNoteIds, observer }: MergeOptions = {},
 ): AppThunk<MergeSummary> {
   return async (dispatch, _getState, { services }) => {
     const { changeSet, summary } = await dispatch(
@@ -27,7 +27,7 @@ export function mergeArchive(
         archive,
         async (records, context) => {
           assertNotArchived(requireById(records.projects, projectId, 'project'));
-          const plan = mergeProject(records, archive, projectId, context, keptNoteIds);
+          const plan = mergeProject(records, archive, projectId, context, combinedNoteIds);
           // Few snapshots are kept, and a file with nothing new must not push one out.
           if (plan.summary.changeCount > 0) await saveSafetySnapshot(services, records, 'merge');
           if (observer?.signal?.aborted) throw new CancelledError();

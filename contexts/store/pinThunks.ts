@@ -26,7 +26,7 @@ function planPinChange(drop: Drop, pin: Pin | null, verb: string): Edit {
 }
 
 /** Chooses the drop inside the commit lock, so that two quick taps pin two drops. */
-export function placeNextPin(plan: MediaKey, queue: PinQueue, imagePoint: Point): AppThunk<Edit> {
+export function pinNextDrop(plan: MediaKey, queue: PinQueue, imagePoint: Point): AppThunk<Edit> {
   return commitEdit((records) => {
     const pin = buildPin(records, plan, imagePoint);
     const { drops } = getProjectContents(records, plan.projectId);

@@ -8,7 +8,7 @@ export interface PickerQuery {
   searchText: string;
 }
 
-export function filterDrops(
+export function filterPickerDrops(
   drops: readonly Drop[],
   dropTypes: readonly DropType[],
   { idfId, searchText }: PickerQuery,

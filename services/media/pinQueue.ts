@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getCableSortKey } from '../drops/cableIds';
 import type { Drop, DropType } from '../models/entities';
-import { filterDrops, type PickerQuery } from './pickerQuery';
+import { filterPickerDrops, type PickerQuery } from './pickerQuery';
 import { listPinnedDrops } from './pins';
 
 type QueuePosition = Pick<Drop, 'id' | 'cableIds'>;
@@ -35,7 +35,7 @@ export function listUnpinnedDrops(drops: readonly Drop[]): Drop[] {
 /** Cached, so that a tap reuses the result that the screen shows. */
 export const peekPinQueue = weakMapMemoize(
   (drops: readonly Drop[], dropTypes: readonly DropType[], { query, start }: PinQueue) => {
-    const queuedDrops = filterDrops(listUnpinnedDrops(drops), dropTypes, query);
+    const queuedDrops = filterPickerDrops(listUnpinnedDrops(drops), dropTypes, query);
     const nextDrop =
       (start && findFirstDrop(queuedDrops, getPositionKey(start))) ?? findFirstDrop(queuedDrops);
     return { nextDrop, remainingCount: queuedDrops.length };

@@ -48,7 +48,7 @@ function buildChangeSet(
   archive: Archive,
   projectId: string,
   { now, generateId }: EditContext,
-  keptNoteIds: ReadonlySet<string>,
+  combinedNoteIds: ReadonlySet<string>,
 ): ChangeSet {
   const project = requireById(records.projects, projectId, 'project');
   const fileProject = findById(archive.records.projects, projectId);
@@ -66,7 +66,10 @@ function buildChangeSet(
   return {
     projects: diffRecords([project], [replica.project]),
     dropTypes: { put: diffRecords(records.dropTypes, merged.dropTypes).put },
-    drops: diffRecords(contents.drops, keepNotes(contents.drops, merged.drops, keptNoteIds, now)),
+    drops: diffRecords(
+      contents.drops,
+      keepNotes(contents.drops, merged.drops, combinedNoteIds, now),
+    ),
     idfs: diffRecords(contents.idfs, merged.idfs),
     mediaItems: diffRecords(contents.mediaItems, merged.mediaItems),
     tombstones: diffRecords(contents.tombstones, merged.tombstones),
@@ -75,7 +78,7 @@ function buildChangeSet(
 
 /**
  * Plans merging the project `projectId` of `archive` into `records`, and changes neither. The
- * drops in `keptNoteIds` keep this phone's note beside the file's. Throws a `UserError` when the
+ * drops in `combinedNoteIds` keep this phone's note beside the file's. Throws a `UserError` when the
  * archive lacks the project or the result would pass the drop limit.
  */
 export function mergeProject(
@@ -83,9 +86,9 @@ export function mergeProject(
   archive: Archive,
   projectId: string,
   context: EditContext,
-  keptNoteIds: ReadonlySet<string> = new Set(),
+  combinedNoteIds: ReadonlySet<string> = new Set(),
 ): MergePlan {
-  const changeSet = buildChangeSet(records, archive, projectId, context, keptNoteIds);
+  const changeSet = buildChangeSet(records, archive, projectId, context, combinedNoteIds);
   const mergedRecords = applyChangeSet(records, changeSet);
   const dropCount = getProjectContents(records, projectId).drops.length;
   const { drops, mediaItems } = getProjectContents(mergedRecords, projectId);

@@ -73,18 +73,20 @@ export function compareIdfs(previous: ProjectContents, next: ProjectContents): I
     previousIdfs.flatMap((idf) => listIdfMembers(idf).map(({ id }) => [id, idf] as const)),
   );
   const edits: PreviewItem[] = [];
-  const keptIdfs = new Set<Idf>();
+  const retainedIdfs = new Set<Idf>();
   for (const idf of sortIdfs(next.idfs)) {
     const sources = new Set(listIdfMembers(idf).flatMap(({ id }) => shownIdfs.get(id) ?? []));
     const detail = describeIdfChange(idf, [...sources]);
     if (detail) edits.push({ subject: idf.name, detail });
-    sources.forEach((source) => keptIdfs.add(source));
+    sources.forEach((source) => retainedIdfs.add(source));
   }
-  const nextOrder = [...keptIdfs];
+  const nextOrder = [...retainedIdfs];
   if (
-    previousIdfs.filter((idf) => keptIdfs.has(idf)).some((idf, index) => idf !== nextOrder[index])
+    previousIdfs
+      .filter((idf) => retainedIdfs.has(idf))
+      .some((idf, index) => idf !== nextOrder[index])
   ) {
     edits.push({ subject: 'IDFs', detail: 'New order' });
   }
-  return { deleted: previousIdfs.filter((idf) => !keptIdfs.has(idf)), edits };
+  return { deleted: previousIdfs.filter((idf) => !retainedIdfs.has(idf)), edits };
 }

@@ -28,18 +28,18 @@ export function findReplacedNote(phoneDrop: Drop, drop: Drop): ReplacedNote | nu
 }
 
 /**
- * Keeps this phone's text in the drops that `keptNoteIds` names. That is an edit, dated after both
+ * Keeps this phone's text in the drops that `combinedNoteIds` names. That is an edit, dated after both
  * notes, so it spreads to the other phones and the same file does not replace it again.
  */
 export function keepNotes(
   phoneDrops: readonly Drop[],
   mergedDrops: readonly Drop[],
-  keptNoteIds: ReadonlySet<string>,
+  combinedNoteIds: ReadonlySet<string>,
   now: Timestamp,
 ): Drop[] {
-  const keptDrops = indexById(phoneDrops.filter(({ id }) => keptNoteIds.has(id)));
+  const combinedDrops = indexById(phoneDrops.filter(({ id }) => combinedNoteIds.has(id)));
   return mergedDrops.map((drop) => {
-    const phoneDrop = keptDrops.get(drop.id);
+    const phoneDrop = combinedDrops.get(drop.id);
     const notes = phoneDrop && findReplacedNote(phoneDrop, drop)?.keptNotes;
     if (!notes) return drop;
     // A slow clock must not set `updatedAt` back, or the same file would set it forward again.

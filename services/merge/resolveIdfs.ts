@@ -17,16 +17,16 @@ export function resolveIdfs(
   usedIds: ReadonlySet<string | null>,
 ): ResolvedIdfs {
   const resolved: ResolvedIdfs = { idfs: [], tombstones: [], shownIds: new Map() };
-  const keptIdfs: Idf[] = [];
+  const retainedIdfs: Idf[] = [];
   for (const entry of entries) {
     const { record, deletedAt } = entry;
     const { id, projectId } = record;
-    if (deletedAt === null || !isDeleted(entry)) keptIdfs.push(record);
-    else if (usedIds.has(id)) keptIdfs.push({ ...record, deletedAt });
+    if (deletedAt === null || !isDeleted(entry)) retainedIdfs.push(record);
+    else if (usedIds.has(id)) retainedIdfs.push({ ...record, deletedAt });
     else resolved.tombstones.push({ id, projectId, collection: 'idfs', record, deletedAt });
   }
 
-  const oldestFirst = sortByKey(keptIdfs, ({ createdAt, id }) => createdAt + id);
+  const oldestFirst = sortByKey(retainedIdfs, ({ createdAt, id }) => createdAt + id);
   groupBy(oldestFirst, ({ name }) => normalizeName(name)).forEach((members) => {
     const idf = members[0]!;
     resolved.idfs.push(members.length > 1 ? { ...idf, aliases: members.slice(1) } : idf);

@@ -5,7 +5,7 @@ import {
   setMediaKind,
   setMediaLink,
 } from '../../contexts/store/mediaThunks';
-import { movePin, placeNextPin, removePin } from '../../contexts/store/pinThunks';
+import { movePin, pinNextDrop, removePin } from '../../contexts/store/pinThunks';
 import { assertValidReferences } from '../../services/backup/validation/references';
 import { shareMediaItem } from '../../services/media/shareMediaItem';
 import { SAVE_FAILED_MESSAGE } from '../../services/models/errors';
@@ -93,7 +93,7 @@ describe('deleteMediaItem', () => {
 describe('pins', () => {
   test('two taps before the first is saved pin two drops in order', async () => {
     const { dispatch, readDrop } = await setUpStore();
-    await Promise.all([0.1, 0.9].map((x) => dispatch(placeNextPin(TEST_PLAN, QUEUE, { x, y: 1 }))));
+    await Promise.all([0.1, 0.9].map((x) => dispatch(pinNextDrop(TEST_PLAN, QUEUE, { x, y: 1 }))));
     expect((await readDrop('drop2'))?.pin).toEqual({ mediaId: 'plan', x: 0.1, y: 1 });
     expect((await readDrop('drop10'))?.pin).toEqual({ mediaId: 'plan', x: 0.9, y: 1 });
   });
@@ -114,12 +114,12 @@ describe('pins', () => {
 
   test('a photo refuses pins', async () => {
     const { dispatch } = await setUpStore();
-    await expect(dispatch(placeNextPin(TEST_PHOTO, QUEUE, CENTER))).rejects.toThrow('floor plan');
+    await expect(dispatch(pinNextDrop(TEST_PHOTO, QUEUE, CENTER))).rejects.toThrow('floor plan');
   });
 
   test('an archived project refuses pins', async () => {
     const { dispatch } = await setUpStore({ archived: true });
-    await expect(dispatch(placeNextPin(TEST_PLAN, QUEUE, CENTER))).rejects.toThrow('is archived');
+    await expect(dispatch(pinNextDrop(TEST_PLAN, QUEUE, CENTER))).rejects.toThrow('is archived');
   });
 });
 

@@ -58,10 +58,14 @@ export async function shareFile(phone: TestPhone, options = WITH_MEDIA): Promise
 }
 
 /** Also asserts that the merged records would restore from a backup. */
-export async function mergeFile(phone: TestPhone, file: Uint8Array, keptNoteIds: string[] = []) {
+export async function mergeFile(
+  phone: TestPhone,
+  file: Uint8Array,
+  combinedNoteIds: string[] = [],
+) {
   const archive = await openBytes(phone, file);
   const summary = await phone.store.dispatch(
-    mergeArchive(archive, TEST_PROJECT_ID, { keptNoteIds: new Set(keptNoteIds) }),
+    mergeArchive(archive, TEST_PROJECT_ID, { combinedNoteIds: new Set(combinedNoteIds) }),
   );
   assertValidReferences(getRecords(phone));
   return summary;

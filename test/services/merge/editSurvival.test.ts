@@ -32,24 +32,25 @@ interface DropEvent {
   field: (typeof TRACKED_FIELDS)[number] | 'deletion';
   value: unknown;
   deviceTimeMs: number;
-  seenEvents: Set<DropEvent>;
+  observedEvents: Set<DropEvent>;
 }
 
 function createEventLog() {
   const dropIds = ['drop1', 'drop2', 'drop3'];
   const events: DropEvent[] = [];
-  const seenByPhone = [0, 1, 2].map(() => new Set<DropEvent>());
-  const seenByFile = [new Set<DropEvent>()];
+  const observedEventsByPhone = [0, 1, 2].map(() => new Set<DropEvent>());
+  const observedEventsByFile = [new Set<DropEvent>()];
   const dropsByPhone = new Map<number, ReturnType<typeof findDrop>[]>();
   const initialDrops = getProjectContents(CREW_RECORDS, TEST_PROJECT_ID).drops;
 
   const observeStep: StepObserver = (step, phone, fileIndex) => {
-    const seenEvents = seenByPhone[step.phoneIndex]!;
+    const observedEvents = observedEventsByPhone[step.phoneIndex]!;
     const previousDrops = dropsByPhone.get(step.phoneIndex) ?? initialDrops;
     const drops = dropIds.map((dropId) => findDrop(phone, dropId));
     dropsByPhone.set(step.phoneIndex, drops);
-    if (step.type === 'share') seenByFile.push(new Set(seenEvents));
-    if (step.type === 'merge') seenByFile[fileIndex]!.forEach((event) => seenEvents.add(event));
+    if (step.type === 'share') observedEventsByFile.push(new Set(observedEvents));
+    if (step.type === 'merge')
+      observedEventsByFile[fileIndex]!.forEach((event) => observedEvents.add(event));
     if (step.type !== 'edit') return;
 
     const deviceTimeMs = phone.services.clock.now().getTime();
@@ -61,9 +62,15 @@ function createEventLog() {
         : ['deletion' as const];
       for (const field of fields) {
         const value = field === 'deletion' ? null : drop?.[field];
-        const event = { dropId, field, value, deviceTimeMs, seenEvents: new Set(seenEvents) };
+        const event = {
+          dropId,
+          field,
+          value,
+          deviceTimeMs,
+          observedEvents: new Set(observedEvents),
+        };
         events.push(event);
-        seenEvents.add(event);
+        observedEvents.add(event);
       }
     }
   };
@@ -72,11 +79,15 @@ function createEventLog() {
 
 /** A change counts as later than all that it has seen of its drop, by at most 1 ms a step. */
 function isLater(event: DropEvent, other: DropEvent, stepCount: number): boolean {
-  if (event === other || other.seenEvents.has(event)) return false;
-  const seenTimesMs = [...event.seenEvents]
+  if (event === other || other.observedEvents.has(event)) return false;
+  const observedTimesMs = [...event.observedEvents]
     .filter(({ dropId }) => dropId === event.dropId)
     .map(({ deviceTimeMs }) => deviceTimeMs);
-  const latestTimeMs = Math.max(event.deviceTimeMs, Date.parse(TEST_CREATED_AT), ...seenTimesMs);
+  const latestTimeMs = Math.max(
+    event.deviceTimeMs,
+    Date.parse(TEST_CREATED_AT),
+    ...observedTimesMs,
+  );
   return latestTimeMs + stepCount >= other.deviceTimeMs;
 }
 
