@@ -11,15 +11,11 @@ export type RestoreChoice = 'merge' | 'add' | 'skip';
 /** By project ID, for every project of an archive. */
 export type RestoreChoices = Readonly<Record<string, RestoreChoice>>;
 
-/**
- * A project that the phone lacks is added. One that it has is merged from a file, and copied from a
- * snapshot, unless the snapshot also has a deleted project, which is then what the user came for.
- */
+/** A project that the phone lacks is added. One that it has is merged, or copied from a snapshot. */
 export function getDefaultChoices(records: Records, archive: Archive): RestoreChoices {
   const isNew = (project: Project) => !findById(records.projects, project.id);
   const { projects } = archive.records;
-  const snapshotChoice = projects.some(isNew) ? 'skip' : 'add';
-  const existingChoice = archive.source === 'file' ? 'merge' : snapshotChoice;
+  const existingChoice = archive.source === 'file' ? 'merge' : 'add';
   return Object.fromEntries(
     projects.map((project) => [project.id, isNew(project) ? 'add' : existingChoice]),
   );

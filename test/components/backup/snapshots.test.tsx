@@ -61,6 +61,7 @@ test('a snapshot restores only the deleted project, and says which media are gon
 
   await pressButtons('Today at 10:00 AM');
   expect(screen.getByText(/1 photo and 1 plan will be left out/)).toBeOnTheScreen();
+  await pressControl('radio', 'Skip');
   await pressButtons('Restore 1 project');
 
   const { projects, contents } = await readStoredRecords();
