@@ -56,7 +56,6 @@ export function BatchSummary({ batch }: { batch: BulkBatch | null }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm },
-
   rule: { height: 1, backgroundColor: colors.summaryOutline },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   lineLabel: { minWidth: 40 },

@@ -22,7 +22,6 @@ export function ResultCount({ rowCount, dropCount, showsRangeHint }: ResultCount
       color="onSurfaceVariant"
       numberOfLines={2}
       adjustsFontSizeToFit
-
       aria-live="polite"
       style={styles.text}
     >

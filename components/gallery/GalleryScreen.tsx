@@ -118,7 +118,6 @@ export function GalleryScreen() {
 
 const styles = StyleSheet.create({
   emptyState: { flexGrow: 1 },
-
   primaryAction: { flex: 1 },
   progress: { minHeight: 56, justifyContent: 'center' },
 });

@@ -19,12 +19,7 @@ export function DropTypeField({ value, onChange, ...fieldProps }: RecordFieldPro
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DropTypePickerSheet
-          value={value}
-          onChange={onChange}
-
-          onDismiss={() => setIsOpen(false)}
-        />
+        <DropTypePickerSheet value={value} onChange={onChange} onDismiss={() => setIsOpen(false)} />
       )}
     </>
   );

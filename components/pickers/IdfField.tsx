@@ -21,12 +21,7 @@ export function IdfField({ value, onChange, ...fieldProps }: RecordFieldProps) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <IdfPickerSheet
-          value={value}
-          onChange={onChange}
-
-          onDismiss={() => setIsOpen(false)}
-        />
+        <IdfPickerSheet value={value} onChange={onChange} onDismiss={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -91,7 +91,6 @@ export function PinCard({ drop, mediaImport, onMove }: PinCardProps) {
               variant="caption"
               color="onSurfaceVariant"
               numberOfLines={2}
-
               style={styles.status}
             >
               {photos.length > 0 ? `${photoLabel} · ${statusText}` : statusText}

@@ -39,13 +39,7 @@ export function PinPrompt({ drop, hint, children }: PropsWithChildren<PinPromptP
       </View>
       <ButtonRow style={styles.actions}>{children}</ButtonRow>
       <UndoLine>
-        <AppText
-          variant="secondary"
-          color="onSurfaceVariant"
-          numberOfLines={2}
-
-          style={styles.text}
-        >
+        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={2} style={styles.text}>
           {hint}
         </AppText>
       </UndoLine>

@@ -13,7 +13,7 @@ function describeDeletion({ drops, idfs, mediaItems }: ProjectContents): string 
   const counts = [
     formatCount(drops.length, 'drop'),
     formatCount(idfs.length, 'IDF'),
-    formatCount(mediaItems.length, 'photo or plan', 'photos and plans'),
+    formatCount(mediaItems.length, 'gallery image'),
   ];
   return `This removes ${formatList(counts)} from this phone.`;
 }

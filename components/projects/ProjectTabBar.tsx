@@ -42,7 +42,6 @@ export function ProjectTabBar({ state, descriptors, navigation, insets }: Bottom
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-
                 style={isActive && styles.activeLabel}
               >
                 {label}

@@ -55,7 +55,7 @@ export function ConfirmDialog({
             <AppText color="onSurfaceVariant">{message}</AppText>
             {children}
             <ErrorNotice message={errorMessage} />
-            <View style={styles.actions}>
+            <View style={[styles.actions, cancelLabel === null && styles.singleAction]}>
               <AppButton
                 compact
                 variant={destructive ? 'danger' : 'primary'}
@@ -82,7 +82,6 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles((colors) => ({
   dialog: {
     alignSelf: 'center',
-
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: RADIUS.summary,
@@ -90,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   body: { marginTop: 0 },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
+  singleAction: { marginBottom: SPACING.md },
   actions: { gap: SPACING.xs, marginTop: SPACING.sm },
 }));

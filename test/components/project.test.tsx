@@ -139,7 +139,7 @@ describe('the project menu', () => {
 
     await pressButtons('Project menu', 'Delete project');
 
-    expect(screen.getByText(/3 drops, 1 IDF and 2 photos and plans/)).toBeOnTheScreen();
+    expect(screen.getByText(/3 drops, 1 IDF and 2 gallery images/)).toBeOnTheScreen();
   });
 
   test('deleting the only project returns to the empty Home', async () => {
