@@ -120,5 +120,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.summaryOutline,
   },
   rowFigure: { flexGrow: 1 },
-  gridFigure: { minWidth: '30%' },
+  gridFigure: { width: '30%' },
 }));

@@ -37,6 +37,8 @@ interface TextFieldProps extends FieldProps, InputProps {
 }
 
 const MULTILINE_HEIGHT = 88;
+/** A longer cable ID takes the smaller font, in which 30 characters fit a 320 dp screen. */
+const MAX_FULL_SIZE_ID_LENGTH = 24;
 
 /** It has no `maxLength`, which would cut pasted text silently. The schema reports the limit. */
 export function TextField({
@@ -52,7 +54,9 @@ export function TextField({
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
   const labelHeight = TEXT_STYLES.label.lineHeight * useWindowDimensions().fontScale;
-  const { fontFamily, fontSize } = TEXT_STYLES[monospace ? 'cableId' : 'body'];
+  const textStyle = TEXT_STYLES[monospace ? 'cableId' : 'body'];
+  const isLongId = monospace && inputProps.value.length > MAX_FULL_SIZE_ID_LENGTH;
+  const { fontSize } = isLongId ? TEXT_STYLES.secondary : textStyle;
   return (
     <FieldFrame
       error={error}
@@ -78,7 +82,7 @@ export function TextField({
         style={styles.container}
         contentStyle={[
           styles.input,
-          { fontFamily, fontSize, paddingTop: SPACING.sm + labelHeight },
+          { fontFamily: textStyle.fontFamily, fontSize, paddingTop: SPACING.sm + labelHeight },
           inputProps.multiline && styles.multilineInput,
         ]}
       />
